@@ -1,0 +1,19 @@
+import { type Settings, SETTINGS_KIND } from '@/types/settings';
+
+import { savedDocument } from './storage/saved-store';
+
+export const settingsStore = savedDocument(SETTINGS_KIND, {
+  theme: 'system',
+  haptics: true,
+  hapticTick: true,
+  blurred: false,
+  blurDefault: false,
+  notify5: false,
+  notify3: false,
+  notify0: false,
+  notifyTime: '09:00',
+});
+
+export function changeSettings(change: Partial<Settings>): void {
+  settingsStore.update((settings) => ({ ...settings, ...change }));
+}
