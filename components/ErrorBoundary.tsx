@@ -1,0 +1,16 @@
+import { Component, type ReactNode } from 'react';
+
+type ErrorBoundaryProps = { fallback: (retry: () => void) => ReactNode; children: ReactNode };
+
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasFailed: boolean }> {
+  override state = { hasFailed: false };
+
+  static getDerivedStateFromError() {
+    return { hasFailed: true };
+  }
+
+  override render() {
+    const { fallback, children } = this.props;
+    return this.state.hasFailed ? fallback(() => this.setState({ hasFailed: false })) : children;
+  }
+}

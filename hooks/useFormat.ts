@@ -1,0 +1,3 @@
+import { useLocale } from '@/context/locale-store';
+
+export const useFormat = () => useLocale((locale) => locale.format);
