@@ -1,0 +1,60 @@
+import { screen } from '@testing-library/react-native';
+
+import * as rules from '@/rules/live';
+import { disk } from '@/test/support/android-storage';
+import { figure, install, launch, openApp, press, relaunch } from '@/test/support/app';
+
+it('keeps an unreadable profile, says so, and leaves the rest usable', async () => {
+  await install();
+  disk.values.set(disk.keyOf('profile'), '{"v":1,"da');
+  await launch();
+  expect(screen.getByText('This data could not be opened')).toBeOnTheScreen();
+
+  await press('Settings', 'tab');
+  await press(/Haptics/, 'switch');
+  expect(screen.getByRole('switch', { name: /Haptics/ })).not.toBeChecked();
+  expect(disk.values.get(disk.keyOf('profile'))).toBe('{"v":1,"da');
+});
+
+it('opens once a failed read works again', async () => {
+  await install();
+  disk.failsToRead = (key) => key.endsWith('profile');
+  await launch();
+  disk.mend();
+  await press('Try again');
+  expect(figure('live-hourly')).toBe('$28.74');
+});
+
+it('hides amounts when it cannot read whether they should be hidden', async () => {
+  await install();
+  disk.failsToRead = (key) => key.endsWith('settings');
+  await launch();
+  expect(figure('live-today')).toBe('Hidden');
+});
+
+it('shows a failed save until it has been retried', async () => {
+  await openApp();
+  disk.failsToWrite = () => true;
+  await press('Hide amounts');
+  expect(screen.getByText(/not saved yet/)).toBeOnTheScreen();
+
+  disk.mend();
+  await press('Try again');
+  expect(screen.queryByText(/not saved yet/)).toBeNull();
+  await relaunch();
+  expect(figure('live-today')).toBe('Hidden');
+});
+
+it('offers a way back from a screen that throws', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const broken = jest.spyOn(rules, 'liveFigures').mockImplementation(() => {
+    throw new Error('Broken');
+  });
+  await openApp();
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+
+  broken.mockRestore();
+  logged.mockRestore();
+  await press('Try again');
+  expect(figure('live-hourly')).toBe('$28.74');
+});

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import type { Services } from '@/api/services';
+import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { Prompts } from '@/components/ui/Prompts';
+import { profileStore } from '@/context/profile-store';
+import { ServicesContext } from '@/context/ServicesContext';
+
+import { CrashScreen } from './_components/CrashScreen';
+import { ThemeProvider } from './_components/ThemeProvider';
+import { useLaunch } from './_hooks/useLaunch';
+import { useLifecycleWatch } from './_hooks/useLifecycleWatch';
+import { StackLayout } from './_navigation/_layout';
+import { Later } from './_navigation/Later';
+
+type RootLayoutProps = {
+  services: Services;
+  /** Whatever the entry point draws over the app. */
+  children?: ReactNode;
+};
+
+export function RootLayout({ services, children }: RootLayoutProps) {
+  const hasLaunched = useLaunch();
+  // A profile that cannot be read is not a new user's, and onboarding must not replace it.
+  const isNewUser = useStore(profileStore, ({ status, data }) => status === 'ready' && !data);
+  useLifecycleWatch();
+
+  if (!hasLaunched) return null;
+  return (
+    <ServicesContext value={services}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider preload={false}>
+          <ThemeProvider>
+            <ErrorBoundary fallback={(retry) => <CrashScreen onRetry={retry} />}>
+              {isNewUser ? <Later name="OnboardingLayout" /> : <StackLayout />}
+            </ErrorBoundary>
+            <Prompts />
+            {children}
+          </ThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,31 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { FunctionComponent } from 'react';
+
+import { PAY_STORES } from '@/context/ledger';
+import { entriesOf } from '@/rules/lists';
+
+import { Later } from '../_navigation/Later';
+import type { TabRoutes } from '../_navigation/routes';
+import { screenOf } from '../_navigation/screens';
+import { TabBar } from './_components/TabBar';
+import { LiveScreen } from './live';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const SCREENS: Record<keyof TabRoutes, FunctionComponent> = {
+  live: screenOf(<LiveScreen />, 'tabs.live', PAY_STORES),
+  settings: screenOf(<Later name="SettingsScreen" />, 'tabs.settings'),
+};
+
+export function HomeLayout() {
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      {entriesOf(SCREENS).map(([name, component]) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

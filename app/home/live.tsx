@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { BlurToggle } from '@/components/BlurToggle';
+import { Screen } from '@/components/ui/Screen';
+import { useFormat } from '@/hooks/useFormat';
+import { useLedger } from '@/hooks/useLedger';
+import { useToday } from '@/hooks/useToday';
+
+import { TodayCard } from './live/_components/TodayCard';
+import { YearCard } from './live/_components/YearCard';
+import { useEarningTick } from './live/_hooks/useEarningTick';
+import { FiguresContext, useFiguresStore } from './live/_hooks/useLiveFigures';
+
+export function LiveScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const ledger = useLedger();
+  const figures = useFiguresStore(ledger);
+  useEarningTick(figures, ledger.plan.currency);
+
+  return (
+    <Screen
+      eyebrow={t('tabs.live')}
+      title={format.day(today, 'weekdayAndMonth')}
+      actions={<BlurToggle />}
+    >
+      <FiguresContext value={figures}>
+        <TodayCard />
+        <YearCard />
+      </FiguresContext>
+    </Screen>
+  );
+}

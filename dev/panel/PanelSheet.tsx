@@ -1,0 +1,36 @@
+import { Group } from '@/components/ui/Group';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { useLocale } from '@/context/locale-store';
+import { replaceAllRecords } from '@/context/storage/bulk';
+import { useOverlay } from '@/hooks/useOverlay';
+
+import { loadSample } from '../samples';
+
+type PanelSheetProps = { onClose: () => void };
+
+export function PanelSheet({ onClose }: PanelSheetProps) {
+  const sheet = useOverlay(onClose);
+  const { language } = useLocale();
+  return (
+    <Sheet overlay={sheet} title="Dev panel">
+      <Group title="Replace all data with">
+        <ListRow
+          title="Typical sample"
+          detail="2 years, 500 entries, 10 projects"
+          onPress={() => sheet.close(() => loadSample('typical', language))}
+        />
+        <ListRow
+          title="Large sample"
+          detail="20 years, 5,000 entries, 100 projects"
+          onPress={() => sheet.close(() => loadSample('large', language))}
+        />
+        <ListRow
+          title="Nothing"
+          detail="Back to the welcome screen"
+          onPress={() => sheet.close(() => replaceAllRecords([]))}
+        />
+      </Group>
+    </Sheet>
+  );
+}

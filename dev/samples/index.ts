@@ -1,0 +1,17 @@
+import type { Language } from '@/constants/languages';
+import { flushSaves } from '@/context/storage/save-queue';
+import { momentAt } from '@/rules/clock';
+
+import { loadScenario } from '../scenario';
+import { createRandom } from './random';
+import { sampleWorkingLife } from './working-life';
+
+export type SampleSize = 'typical' | 'large';
+
+export async function loadSample(size: SampleSize, language?: Language): Promise<void> {
+  const isLarge = size === 'large';
+  const today = momentAt(Date.now()).day;
+  const random = createRandom(2027);
+  await loadScenario({ ...sampleWorkingLife(today, isLarge ? 20 : 2, random), language });
+  await flushSaves();
+}

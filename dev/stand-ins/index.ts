@@ -1,0 +1,3 @@
+import type { Services } from '@/api/services';
+
+export const standIns: Services = {};

@@ -1,0 +1,3 @@
+export { PanelSheet } from './panel/PanelSheet';
+export { loadSample } from './samples';
+export { loadScenario } from './scenario';
