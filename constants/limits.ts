@@ -5,4 +5,6 @@ export const LIMITS = {
   firstYear: 1960,
   lastYear: 2099,
   manualMinutes: 24 * 60,
+  vacationDays: 2000,
+  purchaseItems: 500,
 } as const;

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 
 import type { Day, Time } from '@/types/primitives';
 
-import { MS_PER_DAY, toDay } from './days';
+import { MS_PER_DAY, partsOf, toDay } from './days';
 
 export const SECONDS_PER_DAY = 86_400;
 export const MINUTES_PER_DAY = 1440;
@@ -65,4 +65,10 @@ export function instantOf(day: Day, time: Time = '00:00'): number {
  */
 export function sleepFor(seconds: number, now: number): number {
   return Math.min(Math.max(seconds, 1) * 1000 - (now % 1000), HALF_HOUR - (now % HALF_HOUR));
+}
+
+/** Converts a wall-clock reading to epoch milliseconds. */
+export function toInstant({ day, second }: Moment): number {
+  const { year, month, date } = partsOf(day);
+  return new Date(year, month - 1, date, 0, 0, second).getTime();
 }

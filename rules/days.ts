@@ -1,5 +1,7 @@
 import type { Day } from '@/types/primitives';
 
+import { createRange } from './numbers';
+
 /** Days since 1 January 1970. Loops count in these, because local Dates are slow on Hermes. */
 export type DayNumber = number;
 
@@ -51,3 +53,34 @@ export function weekdayOf(dayNumber: DayNumber): number {
 
 export const startOfYear = (day: Day): Day => `${day.slice(0, 4)}-01-01`;
 export const endOfYear = (day: Day): Day => `${day.slice(0, 4)}-12-31`;
+
+/** Returns every date from `from` to `to`, inclusive. */
+export function listDays(from: Day, to: Day): Day[] {
+  return createRange(toDayNumber(from), toDayNumber(to)).map(toDay);
+}
+
+export type DayRange = { from: Day; to: Day };
+
+export function getMonthRange(year: number, month: number): DayRange {
+  return { from: dayOf(year, month, 1), to: dayOf(year, month + 1, 0) };
+}
+
+export function getYearRange(year: number): DayRange {
+  return { from: dayOf(year, 1, 1), to: dayOf(year, 12, 31) };
+}
+
+/** Returns the first day of the month that is `monthOffset` months after the month of `day`. */
+export function getMonthStart(day: Day, monthOffset = 0): Day {
+  const { year, month } = partsOf(day);
+  return dayOf(year, month + monthOffset, 1);
+}
+
+/** Returns the calendar rows of a month. Cells outside the month are undefined. */
+export function listMonthWeeks(monthStart: Day, firstWeekday: number): (Day | undefined)[][] {
+  const days = listDays(monthStart, addDays(getMonthStart(monthStart, 1), -1));
+  const leadingCellCount = (weekdayOf(toDayNumber(monthStart)) - firstWeekday + 7) % 7;
+  const weekCount = Math.ceil((leadingCellCount + days.length) / 7);
+  return createRange(0, weekCount - 1).map((weekIndex) =>
+    createRange(0, 6).map((dayIndex) => days[weekIndex * 7 + dayIndex - leadingCellCount]),
+  );
+}

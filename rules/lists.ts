@@ -24,3 +24,15 @@ export function entriesOf<Key extends string, Value>(
 ): [Key, Value][] {
   return Object.entries(record) as [Key, Value][];
 }
+
+/** Returns a copy of `record` with `key` set to `value`, or without `key` if it is undefined. */
+export function setRecordValue<Value>(
+  record: Readonly<Record<string, Value>>,
+  key: string,
+  value: Value | undefined,
+): Record<string, Value> {
+  const copy = { ...record };
+  if (value === undefined) delete copy[key];
+  else copy[key] = value;
+  return copy;
+}

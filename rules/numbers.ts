@@ -10,3 +10,8 @@ export function shareOf(part: number, whole: number): number {
 export function sum(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
+
+/** Returns the integers from `first` to `last`, inclusive. */
+export function createRange(first: number, last: number): number[] {
+  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
+}

@@ -18,3 +18,15 @@ const SYMBOL = new RegExp(
 export function lastSymbol(text: string): string | undefined {
   return text.match(SYMBOL)?.at(-1);
 }
+
+/** Shortens `text` to `maxLength` code points, the last of which is then an ellipsis. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  const codePoints = [...text];
+  return codePoints.length <= maxLength ? text : `${codePoints.slice(0, maxLength - 1).join('')}…`;
+}
+
+/** Joins the non-empty `parts` of a row's detail line. */
+export function joinDetails(...parts: (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -30,3 +30,8 @@ export function readDuration(typed: string, bareUnit: BareUnit): Reading<number>
 
 export const durationSchema = (bareUnit: BareUnit) =>
   typedSchema((typed) => readDuration(typed, bareUnit));
+
+/** Formats non-negative `minutes` as `H:mm`. */
+export function formatHoursAndMinutes(minutes: number): string {
+  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+}

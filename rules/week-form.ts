@@ -86,8 +86,8 @@ function readHours(
   return hours;
 }
 
-/** Days with the same hours share one shift. */
-export const WeekFormSchema = formSchema((values: WeekValues, reader) => {
+/** Converts the form `values` to shifts. Weekdays with equal hours share one shift. */
+export function parseWeekValues(values: WeekValues, reader: FormReader): Shift[] | undefined {
   if (values.weekdays.length === 0) return reader.report('weekdays', 'problems.noWeekday');
 
   const byHours = new Map<string, Shift>();
@@ -105,4 +105,6 @@ export const WeekFormSchema = formSchema((values: WeekValues, reader) => {
       reader.report(`${hoursOf(values, index + 1).path}.end`, 'problems.shiftOverlap');
   });
   return shifts;
-});
+}
+
+export const WeekFormSchema = formSchema(parseWeekValues);

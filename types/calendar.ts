@@ -4,7 +4,13 @@ import { LIMITS } from '@/constants/limits';
 
 import { DaySchema, IdSchema, integerBetween, NameSchema } from './primitives';
 
-const HolidaySchema = v.object({ id: IdSchema, date: DaySchema, name: NameSchema });
+const HolidaySchema = v.object({
+  id: IdSchema,
+  date: DaySchema,
+  name: NameSchema,
+  /** Imported from the public holiday table. A change of region replaces these. */
+  isImported: v.optional(v.boolean()),
+});
 export type Holiday = v.InferOutput<typeof HolidaySchema>;
 
 const VacationSchema = v.object({
@@ -15,7 +21,17 @@ const VacationSchema = v.object({
 });
 export type Vacation = v.InferOutput<typeof VacationSchema>;
 
+const HolidaySubscriptionSchema = v.object({
+  regionId: v.string(),
+  /** Keys of the public holidays that the user deselected. */
+  excludedKeys: v.array(v.string()),
+  /** A year is imported once, so a holiday that the user deletes stays deleted. */
+  importedYears: v.array(integerBetween(LIMITS.firstYear, LIMITS.lastYear)),
+});
+export type HolidaySubscription = v.InferOutput<typeof HolidaySubscriptionSchema>;
+
 const DaysOffSchema = v.object({
+  subscription: v.optional(HolidaySubscriptionSchema),
   holidays: v.array(HolidaySchema),
   vacations: v.array(VacationSchema),
 });

@@ -1,3 +1,6 @@
+import { momentAt } from '@/rules/clock';
+import { createLedger } from '@/rules/ledger';
+
 export const NINE_TO_FIVE = {
   weekdays: [1, 2, 3, 4, 5],
   start: '09:00',
@@ -29,3 +32,8 @@ export function planOf({ holidays = [], vacations = [], overrides = {}, ...terms
     manualMinutes: overrides,
   };
 }
+
+/** Parses a local date and time, such as `2027-03-10T10:00:00`, to epoch milliseconds. */
+export const parseInstant = (localTime) => new Date(localTime).getTime();
+export const parseMoment = (localTime) => momentAt(parseInstant(localTime));
+export const createTestLedger = (scenario = PLAIN) => createLedger(planOf(scenario));
