@@ -14,7 +14,7 @@ import { ThemeProvider } from './_components/ThemeProvider';
 import { useLaunch } from './_hooks/useLaunch';
 import { useLifecycleWatch } from './_hooks/useLifecycleWatch';
 import { StackLayout } from './_navigation/_layout';
-import { Later } from './_navigation/Later';
+import { LazyComponent } from './_navigation/LazyComponent';
 
 type RootLayoutProps = {
   services: Services;
@@ -35,7 +35,10 @@ export function RootLayout({ services, children }: RootLayoutProps) {
         <KeyboardProvider preload={false}>
           <ThemeProvider>
             <ErrorBoundary fallback={(retry) => <CrashScreen onRetry={retry} />}>
-              {isNewUser ? <Later name="OnboardingLayout" /> : <StackLayout />}
+              {isNewUser ? <LazyComponent name="OnboardingLayout" /> : <StackLayout />}
+            </ErrorBoundary>
+            <ErrorBoundary fallback={() => null}>
+              <LazyComponent name="BackgroundTasks" />
             </ErrorBoundary>
             <Prompts />
             {children}

@@ -2,7 +2,13 @@ import { newId } from '@/device/ids';
 import { relabelMinor } from '@/rules/currency';
 import { mapHistory, withChange, withoutTerms } from '@/rules/history';
 import type { Day } from '@/types/primitives';
-import { PROFILE_KIND, type ProfileTerms, type Salary } from '@/types/profile';
+import {
+  type History,
+  PROFILE_KIND,
+  type ProfileTerms,
+  type Salary,
+  type WorkSchedule,
+} from '@/types/profile';
 
 import { savedDocument } from './storage/saved-store';
 
@@ -44,4 +50,8 @@ export function changeCurrency(currency: string): void {
       amountMinor: relabelMinor(salary.amountMinor, terms.currency, currency),
     })),
   }));
+}
+
+export function setSchedules(schedules: History<WorkSchedule>): void {
+  changeProfile(() => ({ schedules }));
 }

@@ -1,5 +1,8 @@
 import { create } from 'zustand';
 
+import { i18n } from '@/i18n';
+import { describeProblem } from '@/i18n/problems';
+
 export type Question = {
   title: string;
   message?: string;
@@ -47,4 +50,20 @@ export function showToast(message: string, action?: Toast['action']): void {
   clearTimeout(toastTimer);
   toastTimer = setTimeout(hideToast, action ? ACTION_TOAST_TIME : TOAST_TIME);
   usePrompts.setState({ toast: { message, action } });
+}
+
+export function confirmDeletion(title: string, message: string): Promise<boolean> {
+  return confirm({ title, message, confirmLabel: i18n.t('common.delete'), isDestructive: true });
+}
+
+export function showUndoToast(deletedName: string, undo: () => void): void {
+  showToast(i18n.t('common.deleted', { name: deletedName }), {
+    label: i18n.t('common.undo'),
+    onPress: undo,
+  });
+}
+
+/** Shows the message for `problem`, a translation key reported by a rule or schema. */
+export function showProblem(problem: string): void {
+  showToast(describeProblem(problem));
 }

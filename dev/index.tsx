@@ -4,18 +4,21 @@ import { useEffect, useState } from 'react';
 import { RootLayout } from '@/app/_layout';
 
 import { seedFromAddress } from './address';
+import { useDevSettings } from './dev-settings';
+import { NotificationBanner } from './panel/NotificationBanner';
 import { PanelHandle } from './panel/PanelHandle';
 import { standIns } from './stand-ins';
 
-const seeding = seedFromAddress();
+const initialization = Promise.all([useDevSettings.persist.rehydrate(), seedFromAddress()]);
 
 function DevRoot() {
-  const [isSeeded, setIsSeeded] = useState(seeding === undefined);
-  useEffect(() => void seeding?.finally(() => setIsSeeded(true)), []);
-  if (!isSeeded) return null;
+  const [isInitialized, setIsInitialized] = useState(false);
+  useEffect(() => void initialization.finally(() => setIsInitialized(true)), []);
+  if (!isInitialized) return null;
   return (
     <RootLayout services={standIns}>
       <PanelHandle />
+      <NotificationBanner />
     </RootLayout>
   );
 }

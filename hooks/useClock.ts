@@ -1,4 +1,6 @@
 import { useCallback, useLayoutEffect, useState } from 'react';
+import { createStore, useStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import { type Moment, momentAt, sleepFor } from '@/rules/clock';
 
@@ -21,13 +23,18 @@ export function useTicker(onTick: (now: Moment) => number, isRunning: boolean): 
   }, [onTick, isRunning]);
 }
 
-/** The time, renewed on each full minute while the screen is visible. */
-export function useMinuteClock(): Moment {
-  const [now, setNow] = useState(() => momentAt(Date.now()));
-  const onTick = useCallback((next: Moment) => {
-    setNow((shown) => (shown.day === next.day && shown.second === next.second ? shown : next));
-    return 60 - (next.second % 60);
-  }, []);
-  useTicker(onTick, useIsOnScreen());
+/** The time, reread on each full minute while the screen is visible and when `refreshKey` changes. */
+export function useMinuteClock(refreshKey?: unknown): Moment {
+  const [store] = useState(() => createStore(() => momentAt(Date.now())));
+  const now = useStore(store);
+  const updateTime = useCallback(
+    (next: Moment) => {
+      if (!shallow(store.getState(), next)) store.setState(next);
+      return 60 - (next.second % 60);
+    },
+    [store],
+  );
+  useTicker(updateTime, useIsOnScreen());
+  useLayoutEffect(() => void updateTime(momentAt(Date.now())), [updateTime, refreshKey]);
   return now;
 }

@@ -1,13 +1,11 @@
 import { useOnDemand } from '@/hooks/useOnDemand';
 
-const loadParts = () => import('./later-parts');
+const loadComponents = () => import('./lazy-components');
 
-export type LaterName = keyof Awaited<ReturnType<typeof loadParts>>;
+type LazyComponentProps = { name: keyof Awaited<ReturnType<typeof loadComponents>> };
 
-type LaterProps = { name: LaterName };
-
-/** Draws one of the parts that load after the first figure. */
-export function Later({ name }: LaterProps) {
-  const Part = useOnDemand(loadParts)?.[name];
-  return Part ? <Part /> : null;
+/** Renders the export `name` of the lazy module, or nothing until that module has loaded. */
+export function LazyComponent({ name }: LazyComponentProps) {
+  const Component = useOnDemand(loadComponents)?.[name];
+  return Component ? <Component /> : null;
 }

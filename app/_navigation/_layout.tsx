@@ -1,14 +1,16 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { FunctionComponent } from 'react';
+import { type FunctionComponent, useState } from 'react';
 
 import { PAY_STORES } from '@/context/ledger';
+import { purchaseItemsStore } from '@/context/purchase-items-store';
 import { useTheme } from '@/hooks/useTheme';
 import { entriesOf } from '@/rules/lists';
 
 import { HomeLayout } from '../home/_layout';
-import { Later } from './Later';
+import { LazyComponent } from './LazyComponent';
 import { linking } from './linking';
+import { PendingPathHandler } from './PendingPathHandler';
 import type { StackRoutes } from './routes';
 import { screenOf } from './screens';
 
@@ -16,25 +18,37 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 const SCREENS: Record<keyof StackRoutes, FunctionComponent> = {
   home: HomeLayout,
-  salary: screenOf(<Later name="SalaryScreen" />, 'settings.salaryProfile', PAY_STORES),
+  salary: screenOf(<LazyComponent name="SalaryScreen" />, 'settings.salaryProfile', PAY_STORES),
+  schedule: screenOf(<LazyComponent name="ScheduleScreen" />, 'schedule.title', PAY_STORES),
+  purchasingPower: screenOf(<LazyComponent name="PurchasingPowerScreen" />, 'purchases.title', [
+    ...PAY_STORES,
+    purchaseItemsStore,
+  ]),
 };
 
 const DOCUMENT_TITLE = { formatter: () => 'Paytide' };
 
 export function StackLayout() {
   const { scheme, canvas } = useTheme();
+  const [isReady, setIsReady] = useState(false);
   const theme = {
     ...DefaultTheme,
     dark: scheme === 'dark',
     colors: { ...DefaultTheme.colors, background: canvas },
   };
   return (
-    <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      linking={linking}
+      theme={theme}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={() => setIsReady(true)}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {entriesOf(SCREENS).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
+      {isReady && <PendingPathHandler />}
     </NavigationContainer>
   );
 }

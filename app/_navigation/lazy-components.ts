@@ -1,5 +1,10 @@
-// All that the first figure does not need. It is one module because the bundler would move
-// whatever separate ones share back into the code that loads first.
+// Components that the first render of Live does not need. They share one module because Metro
+// moves code that two lazy modules have in common back into the initial bundle.
+export { BackgroundTasks } from '../_components/BackgroundTasks';
+export { MilestonesScreen } from '../home/milestones';
+export { PaydayScreen } from '../home/payday';
 export { SettingsScreen } from '../home/settings';
 export { OnboardingLayout } from '../onboarding/_layout';
+export { PurchasingPowerScreen } from '../purchasing-power';
 export { SalaryScreen } from '../salary';
+export { ScheduleScreen } from '../schedule';

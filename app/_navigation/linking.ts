@@ -13,10 +13,14 @@ export const linking: LinkingOptions<StackRoutes> = {
       home: {
         screens: {
           live: 'live',
+          payday: 'payday',
+          milestones: 'milestones',
           settings: 'settings',
         },
       },
       salary: 'salary',
+      schedule: 'schedule',
+      purchasingPower: 'purchasing-power',
     },
   },
   getStateFromPath: (path, config) =>

@@ -2,12 +2,16 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 export type TabRoutes = {
   live: undefined;
+  payday: undefined;
+  milestones: undefined;
   settings: undefined;
 };
 
 export type StackRoutes = {
   home: NavigatorScreenParams<TabRoutes>;
   salary: undefined;
+  schedule: undefined;
+  purchasingPower: undefined;
 };
 
 declare global {

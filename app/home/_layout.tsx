@@ -2,9 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { FunctionComponent } from 'react';
 
 import { PAY_STORES } from '@/context/ledger';
+import { milestonesStore } from '@/context/milestones-store';
 import { entriesOf } from '@/rules/lists';
 
-import { Later } from '../_navigation/Later';
+import { LazyComponent } from '../_navigation/LazyComponent';
 import type { TabRoutes } from '../_navigation/routes';
 import { screenOf } from '../_navigation/screens';
 import { TabBar } from './_components/TabBar';
@@ -14,7 +15,12 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 const SCREENS: Record<keyof TabRoutes, FunctionComponent> = {
   live: screenOf(<LiveScreen />, 'tabs.live', PAY_STORES),
-  settings: screenOf(<Later name="SettingsScreen" />, 'tabs.settings'),
+  payday: screenOf(<LazyComponent name="PaydayScreen" />, 'tabs.payday', PAY_STORES),
+  milestones: screenOf(<LazyComponent name="MilestonesScreen" />, 'tabs.milestones', [
+    ...PAY_STORES,
+    milestonesStore,
+  ]),
+  settings: screenOf(<LazyComponent name="SettingsScreen" />, 'tabs.settings'),
 };
 
 export function HomeLayout() {

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { BlurToggle } from '@/components/BlurToggle';
+import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { useFormat } from '@/hooks/useFormat';
 import { useLedger } from '@/hooks/useLedger';
@@ -13,6 +15,7 @@ import { FiguresContext, useFiguresStore } from './live/_hooks/useLiveFigures';
 
 export function LiveScreen() {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const format = useFormat();
   const today = useToday();
   const ledger = useLedger();
@@ -29,6 +32,13 @@ export function LiveScreen() {
         <TodayCard />
         <YearCard />
       </FiguresContext>
+      <ListRow
+        icon="shopping-bag"
+        tone="pink"
+        title={t('purchases.title')}
+        detail={t('purchases.linkDetail')}
+        onPress={() => navigate('purchasingPower')}
+      />
     </Screen>
   );
 }

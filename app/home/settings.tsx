@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Loaded } from '@/components/Loaded';
+import { ReminderGroup } from '@/components/ReminderGroup';
 import { Group } from '@/components/ui/Group';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -22,8 +23,16 @@ export function SettingsScreen() {
           detail={t('settings.salaryProfileDetail')}
           onPress={() => navigate('salary')}
         />
+        <ListRow
+          icon="calendar-month"
+          tone="positive"
+          title={t('schedule.title')}
+          detail={t('schedule.linkDetail')}
+          onPress={() => navigate('schedule')}
+        />
       </Group>
       <Loaded stores={[settingsStore]}>
+        <ReminderGroup />
         <PreferencesGroup />
       </Loaded>
     </Screen>

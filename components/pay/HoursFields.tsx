@@ -5,6 +5,7 @@ import { type Draft, fieldProps } from '@/hooks/useDraft';
 import type { HoursPath, HoursValues, WeekValues } from '@/rules/week-form';
 
 import { DateTimeField } from '../ui/DateTimeField';
+import { Field } from '../ui/Field';
 import { Group } from '../ui/Group';
 import { layout } from '../ui/layout';
 import { SwitchRow } from '../ui/SwitchRow';
@@ -23,33 +24,42 @@ export function HoursFields({ form, path, hours, showsAll }: HoursFieldsProps) {
   const hasBreak = /[1-9]/.test(hours.breakMinutes);
   return (
     <>
-      <View style={layout.pair}>
-        {(['start', 'end'] as const).map((edge) => (
-          <form.Field key={edge} name={`${path}.${edge}`}>
-            {(field) => (
-              <DateTimeField
-                mode="time"
-                label={t(`pay.${edge}`)}
-                style={layout.fill}
-                {...fieldProps(field)}
-              />
-            )}
-          </form.Field>
-        ))}
-      </View>
-      {mayBeNight && (
-        <form.Field name={`${path}.endsNextDay`}>
-          {(field) => (
-            <Group>
-              <SwitchRow
-                title={t('pay.endsNextDay')}
-                detail={t('pay.endsNextDayHint')}
-                {...fieldProps(field)}
-              />
-            </Group>
-          )}
-        </form.Field>
-      )}
+      <form.Field name={`${path}.end`}>
+        {(endField) => {
+          // The error spans the row, below the switch that can resolve it.
+          const { error, ...endProps } = fieldProps(endField);
+          return (
+            <Field error={error}>
+              <View style={layout.pair}>
+                <form.Field name={`${path}.start`}>
+                  {(field) => (
+                    <DateTimeField
+                      mode="time"
+                      label={t('pay.start')}
+                      style={layout.fill}
+                      {...fieldProps(field)}
+                    />
+                  )}
+                </form.Field>
+                <DateTimeField mode="time" label={t('pay.end')} style={layout.fill} {...endProps} />
+              </View>
+              {mayBeNight && (
+                <form.Field name={`${path}.endsNextDay`}>
+                  {(field) => (
+                    <Group>
+                      <SwitchRow
+                        title={t('pay.endsNextDay')}
+                        detail={t('pay.endsNextDayHint')}
+                        {...fieldProps(field)}
+                      />
+                    </Group>
+                  )}
+                </form.Field>
+              )}
+            </Field>
+          );
+        }}
+      </form.Field>
       <form.Field name={`${path}.breakMinutes`}>
         {(field) => (
           <TextField

@@ -6,7 +6,7 @@ import type { DocumentKind } from '@/types/document';
 import { removeKeys } from './disk';
 import { readDocuments } from './documents';
 import { keyPrefix, switchGeneration } from './generation';
-import { dropPending, flushSaves, inTurn } from './save-queue';
+import { dropPending, enqueueStorageTask, flushSaves } from './save-queue';
 import { documentName, openStores } from './saved-store';
 
 export type NamedDocument = { kind: DocumentKind; name: string; data: unknown };
@@ -17,12 +17,12 @@ export const useReplacements = create(() => 0);
 /** Every document of a kind by name, without loading its stores. Rejects rather than miss one. */
 export async function readAllOf<Data>(kind: DocumentKind<Data>): Promise<Map<string, Data>> {
   if (!(await flushSaves())) throw new Error('Some changes are not stored yet');
-  return inTurn(() => readDocuments(kind, { name: kind.name, isGroup: true }));
+  return enqueueStorageTask(() => readDocuments(kind, { name: kind.name, isGroup: true }));
 }
 
 /** Replaces all records with these, or with nothing changed rejects. */
 export function replaceAllRecords(documents: readonly NamedDocument[]): Promise<void> {
-  return inTurn(() => {
+  return enqueueStorageTask(() => {
     const texts = new Map(
       documents.map(({ kind, name, data }) => [name, encodeDocument(kind, data)]),
     );
@@ -40,7 +40,7 @@ export function replaceAllRecords(documents: readonly NamedDocument[]): Promise<
 export function removeDocuments(kind: DocumentKind, ids: readonly string[]): Promise<void> {
   const names = new Set(ids.map((id) => documentName(kind, id)));
   const isRemoved = (name: string) => names.has(name.split(/[:#]/, 2).join(':'));
-  return inTurn(async () => {
+  return enqueueStorageTask(async () => {
     const prefix = await keyPrefix(kind);
     dropPending((_, name) => isRemoved(name));
     for (const name of names) openStores.get(name)?.reset('ready');

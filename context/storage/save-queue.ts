@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { encodeDocument } from '@/formats/document';
 import type { DocumentKind } from '@/types/document';
 
+import { createTaskQueue } from '../task-queue';
 import { writeText } from './disk';
 import { keyPrefix } from './generation';
 
@@ -23,14 +24,9 @@ export const useSaveStatus = create(() => ({
 /** Documents waiting to be written. Data that is undefined removes one. */
 const pending = new Map<string, { kind: DocumentKind; data: unknown }>();
 let timer: ReturnType<typeof setTimeout> | undefined;
-let lastTask: Promise<unknown> = Promise.resolve();
 
-/** Runs storage work after all that was asked for before it, and never alongside. */
-export function inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
-  const result = lastTask.then(task);
-  lastTask = result.catch(() => {});
-  return result;
-}
+/** Serializes storage writes and the reads that must be consistent with them. */
+export const enqueueStorageTask = createTaskQueue();
 
 async function writePending(): Promise<boolean> {
   clearTimeout(timer);
@@ -56,7 +52,7 @@ async function writePending(): Promise<boolean> {
 
 /** Writes all that is waiting, and tells whether all of it is now stored. */
 export function flushSaves(): Promise<boolean> {
-  return inTurn(writePending);
+  return enqueueStorageTask(writePending);
 }
 
 export function queueSave(
@@ -76,7 +72,7 @@ let isFlushQueued = false;
 function flushSoon(): void {
   if (isFlushQueued) return;
   isFlushQueued = true;
-  void inTurn(() => {
+  void enqueueStorageTask(() => {
     isFlushQueued = false;
     return writePending();
   });

@@ -4,7 +4,7 @@ import { UnreadableDocument } from '@/formats/document';
 import type { DocumentKind, Documents } from '@/types/document';
 
 import { isSelected, readDocuments, type Selection, setAsideUnreadable } from './documents';
-import { inTurn, queueSave, type SaveOptions } from './save-queue';
+import { enqueueStorageTask, queueSave, type SaveOptions } from './save-queue';
 
 export type LoadProblem = 'damaged' | 'newer' | 'failed';
 export type LoadStatus = 'loading' | 'ready' | LoadProblem;
@@ -86,7 +86,7 @@ function createSavedStore<Data, Stored>(layout: Layout<Data, Stored>): OpenStore
       setState({ data });
     },
     async setAside() {
-      await inTurn(() => setAsideUnreadable(kind, layout));
+      await enqueueStorageTask(() => setAsideUnreadable(kind, layout));
       await load();
     },
   };

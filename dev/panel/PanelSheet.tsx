@@ -6,6 +6,8 @@ import { replaceAllRecords } from '@/context/storage/bulk';
 import { useOverlay } from '@/hooks/useOverlay';
 
 import { loadSample } from '../samples';
+import { DevSettingRow } from './DevSettingRow';
+import { ScheduledReminders } from './ScheduledReminders';
 
 type PanelSheetProps = { onClose: () => void };
 
@@ -14,6 +16,16 @@ export function PanelSheet({ onClose }: PanelSheetProps) {
   const { language } = useLocale();
   return (
     <Sheet overlay={sheet} title="Dev panel">
+      <DevSettingRow
+        name="permission"
+        title="Notification permission"
+        values={['undetermined', 'granted', 'denied']}
+      />
+      <DevSettingRow
+        name="permissionResponse"
+        title="Response to a permission request"
+        values={['granted', 'denied']}
+      />
       <Group title="Replace all data with">
         <ListRow
           title="Typical sample"
@@ -31,6 +43,7 @@ export function PanelSheet({ onClose }: PanelSheetProps) {
           onPress={() => sheet.close(() => replaceAllRecords([]))}
         />
       </Group>
+      <ScheduledReminders />
     </Sheet>
   );
 }

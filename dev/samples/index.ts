@@ -3,6 +3,7 @@ import { flushSaves } from '@/context/storage/save-queue';
 import { momentAt } from '@/rules/clock';
 
 import { loadScenario } from '../scenario';
+import { seedMilestones, seedPurchaseItems } from './earnings';
 import { createRandom } from './random';
 import { sampleWorkingLife } from './working-life';
 
@@ -13,5 +14,7 @@ export async function loadSample(size: SampleSize, language?: Language): Promise
   const today = momentAt(Date.now()).day;
   const random = createRandom(2027);
   await loadScenario({ ...sampleWorkingLife(today, isLarge ? 20 : 2, random), language });
+  seedMilestones();
+  seedPurchaseItems();
   await flushSaves();
 }

@@ -1,3 +1,5 @@
 import type { Services } from '@/api/services';
 
-export const standIns: Services = {};
+import { memoryNotifier } from './notifier';
+
+export const standIns: Services = { notifier: memoryNotifier };

@@ -1,9 +1,14 @@
 import common from './common.json';
 import live from './live.json';
+import milestones from './milestones.json';
 import onboarding from './onboarding.json';
 import pay from './pay.json';
+import payday from './payday.json';
 import problems from './problems.json';
+import purchases from './purchases.json';
+import reminders from './reminders.json';
 import salary from './salary.json';
+import schedule from './schedule.json';
 import settings from './settings.json';
 import storage from './storage.json';
 import tabs from './tabs.json';
@@ -11,10 +16,15 @@ import tabs from './tabs.json';
 export default {
   common,
   live,
+  milestones,
   onboarding,
   pay,
+  payday,
   problems,
+  purchases,
+  reminders,
   salary,
+  schedule,
   settings,
   storage,
   tabs,

@@ -14,6 +14,8 @@ import { themedStyles } from '@/hooks/useTheme';
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
   live: 'bolt',
+  payday: 'event',
+  milestones: 'emoji-events',
   settings: 'settings',
 };
 

@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Private } from '@/components/Private';
-import { PrivateProgress } from '@/components/PrivateProgress';
+import { LabeledProgress } from '@/components/LabeledProgress';
 import { Card } from '@/components/ui/Card';
 import { layout } from '@/components/ui/layout';
 import { SplitRow } from '@/components/ui/SplitRow';
 import { Text } from '@/components/ui/Text';
-import { useFormat } from '@/hooks/useFormat';
 import { partsOf } from '@/rules/days';
 import { FINE_DIGITS } from '@/rules/live';
 
@@ -16,21 +14,10 @@ import { LiveAmount } from './LiveAmount';
 
 export function YearCard() {
   const { t } = useTranslation();
-  const format = useFormat();
   const { yearProgress, now } = useMinuteFigures();
   return (
     <Card>
-      <View style={layout.row}>
-        <Text variant="strong" style={layout.fill}>
-          {t('live.yearProgress')}
-        </Text>
-        <Private variant="strong" color="link">
-          <Text variant="strong" color="link">
-            {format.percent(yearProgress, 1)}
-          </Text>
-        </Private>
-      </View>
-      <PrivateProgress label={t('live.yearProgress')} share={yearProgress} />
+      <LabeledProgress label={t('live.yearProgress')} progress={yearProgress} />
       <View style={layout.row}>
         <Text variant="small" color="muted" style={layout.fill}>
           {t('live.byYearEnd', { year: partsOf(now.day).year })}

@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import type { Permission } from '@/api/notifier';
+
+export type DevSettings = {
+  permission: Permission;
+  /** The result of the next permission request. */
+  permissionResponse: Exclude<Permission, 'undetermined'>;
+};
+
+const DEFAULTS: DevSettings = {
+  permission: 'undetermined',
+  permissionResponse: 'granted',
+};
+
+/** The behaviour of the stand-ins, as set in the dev panel. */
+export const useDevSettings = create(
+  persist(() => DEFAULTS, {
+    name: 'dev:settings',
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);
