@@ -36,3 +36,40 @@ export function setRecordValue<Value>(
   else copy[key] = value;
   return copy;
 }
+
+/** Equivalent to `Map.groupBy`, which Hermes lacks. */
+export function groupItems<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export function listIds(items: readonly Identified[]): string[] {
+  return items.map(({ id }) => id);
+}
+
+/** Merges `getChanges` into the value at `key`. Returns `record` itself if `key` is absent. */
+export function updateRecordValue<Value extends object>(
+  record: Readonly<Record<string, Value>>,
+  key: string,
+  getChanges: (value: Value) => Partial<Value>,
+): Readonly<Record<string, Value>> {
+  const value = record[key];
+  return value ? { ...record, [key]: { ...value, ...getChanges(value) } } : record;
+}
+
+/** Looks up a `key` from a link, which could otherwise name an inherited member such as `valueOf`. */
+export function getOwnValue<Value>(
+  record: Readonly<Record<string, Value>>,
+  key: string,
+): Value | undefined {
+  return Object.hasOwn(record, key) ? record[key] : undefined;
+}

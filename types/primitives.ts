@@ -10,10 +10,16 @@ function isOnCalendar(text: string): boolean {
 }
 
 /** A calendar date as `YYYY-MM-DD`, which sorts and compares as text. */
-export const DaySchema = v.pipe(
+export const CalendarDateSchema = v.pipe(
   v.string('problems.date'),
   v.isoDate('problems.date'),
   v.check(isOnCalendar, 'problems.date'),
+  v.minValue('1000-01-01', 'problems.date'),
+);
+
+/** A calendar date within the years for which pay is computed. */
+export const DaySchema = v.pipe(
+  CalendarDateSchema,
   v.minValue(`${LIMITS.firstYear}-01-01`, 'problems.dateRange'),
   v.maxValue(`${LIMITS.lastYear}-12-31`, 'problems.dateRange'),
 );
@@ -33,6 +39,11 @@ export const NameSchema = v.pipe(
   v.trim(),
   v.nonEmpty('problems.nameEmpty'),
   v.check((name) => [...name].length <= LIMITS.nameLength, 'problems.nameLong'),
+);
+
+export const LongTextSchema = v.pipe(
+  v.string(),
+  v.maxLength(LIMITS.textLength, 'problems.textLong'),
 );
 
 export const MinorSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(1));

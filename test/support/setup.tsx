@@ -49,3 +49,9 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
   }
   return { __esModule: true, default: Modal };
 });
+
+jest.mock('expo-file-system', () => jest.requireActual('./file-system'));
+beforeEach(() => jest.requireActual('./file-system').files.clear());
+
+// The preset's TextInput mock lacks this method.
+jest.requireActual('react-native').TextInput.prototype.setSelection = jest.fn();
