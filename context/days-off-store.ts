@@ -1,9 +1,9 @@
 import { upsert, withoutId } from '@/rules/lists';
 import { DAYS_OFF_KIND, type Holiday, type Vacation } from '@/types/calendar';
 
-import { savedDocument } from './storage/saved-store';
+import { getDocumentStore } from './storage/saved-store';
 
-export const daysOffStore = savedDocument(DAYS_OFF_KIND, { holidays: [], vacations: [] });
+export const daysOffStore = getDocumentStore(DAYS_OFF_KIND, { holidays: [], vacations: [] });
 
 export function saveHoliday(holiday: Holiday): void {
   daysOffStore.update((daysOff) => ({ ...daysOff, holidays: upsert(daysOff.holidays, holiday) }));

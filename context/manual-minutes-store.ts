@@ -2,9 +2,9 @@ import { setRecordValue } from '@/rules/lists';
 import { MANUAL_MINUTES_KIND } from '@/types/calendar';
 import type { Day } from '@/types/primitives';
 
-import { savedDocument } from './storage/saved-store';
+import { getDocumentStore } from './storage/saved-store';
 
-export const manualMinutesStore = savedDocument(MANUAL_MINUTES_KIND, {});
+export const manualMinutesStore = getDocumentStore(MANUAL_MINUTES_KIND, {});
 
 /** Overrides the time log of `day`. Undefined `minutes` restores the automatic log. */
 export function setManualMinutes(day: Day, minutes: number | undefined): void {

@@ -5,9 +5,9 @@ import { entriesOf } from '@/rules/lists';
 import { getMilestoneStatus, type NextMilestone } from '@/rules/milestones';
 import { type MilestoneKey, MILESTONES_KIND } from '@/types/milestone';
 
-import { savedDocument } from './storage/saved-store';
+import { getDocumentStore } from './storage/saved-store';
 
-export const milestonesStore = savedDocument(MILESTONES_KIND, {});
+export const milestonesStore = getDocumentStore(MILESTONES_KIND, {});
 
 /** The milestones of the celebration on screen. Empty when there is none. */
 export const useCelebratedKeys = create<MilestoneKey[]>(() => []);

@@ -10,10 +10,10 @@ import {
   type WorkSchedule,
 } from '@/types/profile';
 
-import { savedDocument } from './storage/saved-store';
+import { getDocumentStore } from './storage/saved-store';
 
 /** Holds nothing until onboarding is done. */
-export const profileStore = savedDocument(PROFILE_KIND, undefined);
+export const profileStore = getDocumentStore(PROFILE_KIND, undefined);
 
 export function createProfile(terms: ProfileTerms): void {
   profileStore.update(() => ({ ...terms, id: newId(), updatedAt: Date.now() }));

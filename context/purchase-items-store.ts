@@ -1,9 +1,9 @@
 import { upsert, withoutId } from '@/rules/lists';
 import { PURCHASE_ITEMS_KIND, type PurchaseItem } from '@/types/purchase-item';
 
-import { savedDocument } from './storage/saved-store';
+import { getDocumentStore } from './storage/saved-store';
 
-export const purchaseItemsStore = savedDocument(PURCHASE_ITEMS_KIND, []);
+export const purchaseItemsStore = getDocumentStore(PURCHASE_ITEMS_KIND, []);
 
 /** Items are ordered by `createdAt`, so saving a deleted item restores its position. */
 export function savePurchaseItem(item: PurchaseItem): void {

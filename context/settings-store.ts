@@ -1,8 +1,8 @@
 import { type Settings, SETTINGS_KIND } from '@/types/settings';
 
-import { savedDocument } from './storage/saved-store';
+import { getDocumentStore } from './storage/saved-store';
 
-export const settingsStore = savedDocument(SETTINGS_KIND, {
+export const settingsStore = getDocumentStore(SETTINGS_KIND, {
   theme: 'system',
   haptics: true,
   hapticTick: true,

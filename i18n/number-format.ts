@@ -1,4 +1,7 @@
+import { LIMITS } from '@/constants/limits';
 import { minorDigits } from '@/rules/currency';
+import { clamp } from '@/rules/numbers';
+import { countDecimals } from '@/rules/parse-number';
 import type { DecimalMark } from '@/rules/typed-number';
 
 export function createNumberFormat(locale: string) {
@@ -20,6 +23,10 @@ export function createNumberFormat(locale: string) {
 
   return {
     number: (value: number, maxDecimals = 0) => write(value, 0, maxDecimals),
+
+    /** Keeps every decimal of `value`, padded with zeros to `minDecimals`. */
+    formatDecimal: (value: number, minDecimals = 0) =>
+      write(value, minDecimals, clamp(countDecimals(value), minDecimals, LIMITS.numberDigits)),
 
     /** A share from 0 to 1. It shows 100 % only when it is whole. */
     percent(share: number, decimals = 0): string {

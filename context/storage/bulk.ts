@@ -1,26 +1,14 @@
-import { create } from 'zustand';
-
 import { encodeDocument } from '@/formats/document';
 import type { DocumentKind } from '@/types/document';
 
-import { removeKeys } from './disk';
-import { readDocuments } from './documents';
-import { keyPrefix, switchGeneration } from './generation';
-import { dropPending, enqueueStorageTask, flushSaves } from './save-queue';
-import { documentName, openStores } from './saved-store';
+import { listKeys, removeKeys } from './disk';
+import { KEPT_PREFIX, keyPrefix, switchGeneration } from './generation';
+import { dropPending, enqueueStorageTask } from './save-queue';
+import { openStores } from './saved-store';
 
 export type NamedDocument = { kind: DocumentKind; name: string; data: unknown };
 
-/** Rises each time all records are replaced, so that screens can start afresh. */
-export const useReplacements = create(() => 0);
-
-/** Every document of a kind by name, without loading its stores. Rejects rather than miss one. */
-export async function readAllOf<Data>(kind: DocumentKind<Data>): Promise<Map<string, Data>> {
-  if (!(await flushSaves())) throw new Error('Some changes are not stored yet');
-  return enqueueStorageTask(() => readDocuments(kind, { name: kind.name, isGroup: true }));
-}
-
-/** Replaces all records with these, or with nothing changed rejects. */
+/** Atomically replaces all records with `documents`. If it rejects, nothing has changed. */
 export function replaceAllRecords(documents: readonly NamedDocument[]): Promise<void> {
   return enqueueStorageTask(() => {
     const texts = new Map(
@@ -31,19 +19,33 @@ export function replaceAllRecords(documents: readonly NamedDocument[]): Promise<
       dropPending((kind) => !kind.isDeviceOnly);
       for (const { kind, reset } of openStores.values())
         if (!kind.isDeviceOnly) reset('ready', dataByName);
-      useReplacements.setState((count) => count + 1, true);
     });
   });
 }
 
-/** Removes the documents or groups with these ids without loading them. */
-export function removeDocuments(kind: DocumentKind, ids: readonly string[]): Promise<void> {
-  const names = new Set(ids.map((id) => documentName(kind, id)));
-  const isRemoved = (name: string) => names.has(name.split(/[:#]/, 2).join(':'));
+/** Returns the first id segment of a document name or key suffix: `b` for `a:b:c` and `a:b#1`. */
+const getOwnerId = (name: string) => name.split(/[:#]/)[1] ?? '';
+
+/** Returns the distinct owner ids among the stored documents of `kind`, without reading them. */
+export async function listOwnerIds(kind: DocumentKind): Promise<Set<string>> {
+  const prefix = await keyPrefix(kind);
+  const keys = await listKeys(`${prefix}${kind.name}:`);
+  return new Set(keys.map((key) => getOwnerId(key.slice(prefix.length))));
+}
+
+/** Deletes the documents of `kind` that belong to `ownerId`, and evicts their stores. */
+export function deleteOwnedDocuments(kind: DocumentKind, ownerId: string): Promise<void> {
+  const isOwned = (name: string) =>
+    name.startsWith(`${kind.name}:`) && getOwnerId(name) === ownerId;
   return enqueueStorageTask(async () => {
     const prefix = await keyPrefix(kind);
-    dropPending((_, name) => isRemoved(name));
-    for (const name of names) openStores.get(name)?.reset('ready');
-    await removeKeys((key) => key.startsWith(prefix) && isRemoved(key.slice(prefix.length)));
+    dropPending((_, name) => isOwned(name));
+    for (const name of [...openStores.keys()].filter(isOwned)) openStores.delete(name);
+    await removeKeys((key) => key.startsWith(prefix) && isOwned(key.slice(prefix.length)));
   });
+}
+
+/** Returns the keys of the damaged documents that the user chose to continue without. */
+export function listQuarantinedKeys(): Promise<string[]> {
+  return listKeys(KEPT_PREFIX);
 }

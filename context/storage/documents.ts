@@ -1,3 +1,4 @@
+import { createTimeSlicer } from '@/device/time-slicer';
 import { decodeDocument } from '@/formats/document';
 import type { DocumentKind } from '@/types/document';
 
@@ -30,7 +31,13 @@ export async function readDocuments<Data>(
   selection: Selection,
 ): Promise<Map<string, Data>> {
   const texts = await readStoredTexts(kind, selection);
-  return new Map([...texts].map(([name, text]) => [name, decodeDocument(kind, text)]));
+  const documents = new Map<string, Data>();
+  const yieldIfDue = createTimeSlicer();
+  for (const [name, text] of texts) {
+    await yieldIfDue();
+    documents.set(name, decodeDocument(kind, text));
+  }
+  return documents;
 }
 
 /** Moves the documents that will not open to keys of their own, where their text is kept. */

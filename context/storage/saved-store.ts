@@ -109,18 +109,18 @@ function openStore<Data, Stored>(layout: Layout<Data, Stored>): SavedStore<Data>
 export const documentName = (kind: DocumentKind, id?: string) =>
   id ? `${kind.name}:${id}` : kind.name;
 
-/** The store of one document. Asking again gives the same store. */
-export function savedDocument<Data>(
+/** Returns the cached store of one document. Saving the `defaultData` instance deletes it. */
+export function getDocumentStore<Data>(
   kind: DocumentKind<Data>,
-  empty: NoInfer<Data>,
+  defaultData: NoInfer<Data>,
   id?: string,
 ): SavedStore<Data> {
   const name = documentName(kind, id);
   return openStore({
     kind,
     name,
-    fromDocuments: (documents) => documents.get(name) ?? empty,
-    toDocuments: (data) => new Map([[name, data]]),
+    fromDocuments: (documents) => documents.get(name) ?? defaultData,
+    toDocuments: (data) => new Map(data === defaultData ? [] : [[name, data]]),
   });
 }
 

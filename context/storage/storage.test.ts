@@ -3,15 +3,15 @@ import * as v from 'valibot';
 import { disk } from '@/test/support/android-storage';
 import { freshInstall, restart } from '@/test/support/restart';
 
-import { removeDocuments, replaceAllRecords } from './bulk';
+import { deleteOwnedDocuments, replaceAllRecords } from './bulk';
 import { flushSaves, useSaveStatus } from './save-queue';
-import { savedDocument, savedGroup } from './saved-store';
+import { getDocumentStore, savedGroup } from './saved-store';
 
 const NOTE = { name: 'note', schema: v.string(), migrations: [(lines) => lines.join('\n')] };
 const CARD = { name: 'card', schema: v.string() };
-const note = savedDocument(NOTE, '');
+const note = getDocumentStore(NOTE, '');
 const cards = savedGroup(CARD, 'deck');
-const receipt = savedDocument({ name: 'receipt', schema: v.string(), isDeviceOnly: true }, '');
+const receipt = getDocumentStore({ name: 'receipt', schema: v.string(), isDeviceOnly: true }, '');
 
 async function save(store, data) {
   await store.load();
@@ -139,8 +139,8 @@ it.each([0, 1, 2, 3, 4])(
   },
 );
 
-it('removes one owner’s documents and no other’s', async () => {
+it('deletes only the documents of the given owner', async () => {
   await Promise.all([save(cards, { a: 'gone' }), save(savedGroup(CARD, 'deck2'), { a: 'stays' })]);
-  await removeDocuments(CARD, ['deck']);
+  await deleteOwnedDocuments(CARD, 'deck');
   expect([...disk.values.keys()]).toEqual([disk.keyOf('card:deck2:a')]);
 });
