@@ -1,5 +1,6 @@
 import { useHolidaySync } from '../_hooks/useHolidaySync';
 import { useMilestoneSync } from '../_hooks/useMilestoneSync';
+import { useOrphanCleanup } from '../_hooks/useOrphanCleanup';
 import { useReminderSync } from '../_hooks/useReminderSync';
 import { MilestoneCelebration } from './MilestoneCelebration';
 
@@ -8,5 +9,6 @@ export function BackgroundTasks() {
   useReminderSync();
   useHolidaySync();
   useMilestoneSync();
+  useOrphanCleanup();
   return <MilestoneCelebration />;
 }

@@ -2,7 +2,9 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type FunctionComponent, useState } from 'react';
 
+import { databasesStore } from '@/context/database-stores';
 import { PAY_STORES } from '@/context/ledger';
+import { projectsStore } from '@/context/projects-store';
 import { purchaseItemsStore } from '@/context/purchase-items-store';
 import { useTheme } from '@/hooks/useTheme';
 import { entriesOf } from '@/rules/lists';
@@ -20,6 +22,12 @@ const SCREENS: Record<keyof StackRoutes, FunctionComponent> = {
   home: HomeLayout,
   salary: screenOf(<LazyComponent name="SalaryScreen" />, 'settings.salaryProfile', PAY_STORES),
   schedule: screenOf(<LazyComponent name="ScheduleScreen" />, 'schedule.title', PAY_STORES),
+  database: screenOf(<LazyComponent name="DatabaseScreen" />, 'tabs.databases', [databasesStore]),
+  properties: screenOf(<LazyComponent name="PropertiesScreen" />, 'databases.properties', [
+    databasesStore,
+  ]),
+  entry: screenOf(<LazyComponent name="EntryScreen" />, 'tabs.databases', [databasesStore]),
+  project: screenOf(<LazyComponent name="ProjectScreen" />, 'tabs.projects', [projectsStore]),
   purchasingPower: screenOf(<LazyComponent name="PurchasingPowerScreen" />, 'purchases.title', [
     ...PAY_STORES,
     purchaseItemsStore,

@@ -1,9 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { EntryReference } from '@/types/database';
+
 export type TabRoutes = {
   live: undefined;
   payday: undefined;
   milestones: undefined;
+  databases: undefined;
+  projects: undefined;
   settings: undefined;
 };
 
@@ -12,6 +16,10 @@ export type StackRoutes = {
   salary: undefined;
   schedule: undefined;
   purchasingPower: undefined;
+  database: { databaseId: string };
+  properties: { databaseId: string };
+  entry: EntryReference;
+  project: { projectId: string };
 };
 
 declare global {

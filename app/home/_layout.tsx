@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { FunctionComponent } from 'react';
 
+import { databasesStore } from '@/context/database-stores';
 import { PAY_STORES } from '@/context/ledger';
 import { milestonesStore } from '@/context/milestones-store';
+import { projectsStore } from '@/context/projects-store';
 import { entriesOf } from '@/rules/lists';
 
 import { LazyComponent } from '../_navigation/LazyComponent';
@@ -20,6 +22,8 @@ const SCREENS: Record<keyof TabRoutes, FunctionComponent> = {
     ...PAY_STORES,
     milestonesStore,
   ]),
+  databases: screenOf(<LazyComponent name="DatabasesScreen" />, 'tabs.databases', [databasesStore]),
+  projects: screenOf(<LazyComponent name="ProjectsScreen" />, 'tabs.projects', [projectsStore]),
   settings: screenOf(<LazyComponent name="SettingsScreen" />, 'tabs.settings'),
 };
 

@@ -11,5 +11,7 @@ export const layout = StyleSheet.create({
   /** Fields side by side. */
   pair: { flexDirection: 'row', gap: SPACE.md },
   stack: { gap: SPACE.md },
+  /** Spaces the rows of a `SortableList`, which measures margins but not gaps. */
+  spacedRow: { marginVertical: SPACE.md / 2 },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
 });

@@ -3,7 +3,9 @@ import { flushSaves } from '@/context/storage/save-queue';
 import { momentAt } from '@/rules/clock';
 
 import { loadScenario } from '../scenario';
+import { seedDatabases } from './databases';
 import { seedMilestones, seedPurchaseItems } from './earnings';
+import { seedProjects } from './projects';
 import { createRandom } from './random';
 import { sampleWorkingLife } from './working-life';
 
@@ -16,5 +18,7 @@ export async function loadSample(size: SampleSize, language?: Language): Promise
   await loadScenario({ ...sampleWorkingLife(today, isLarge ? 20 : 2, random), language });
   seedMilestones();
   seedPurchaseItems();
+  await seedDatabases(isLarge, today, random);
+  seedProjects(isLarge ? 100 : 10, today, random);
   await flushSaves();
 }

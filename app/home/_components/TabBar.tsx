@@ -16,6 +16,8 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   live: 'bolt',
   payday: 'event',
   milestones: 'emoji-events',
+  databases: 'table-chart',
+  projects: 'task-alt',
   settings: 'settings',
 };
 

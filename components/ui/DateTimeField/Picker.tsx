@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 
-import { LIMITS } from '@/constants/limits';
 import { useFormat } from '@/hooks/useFormat';
 import { useOverlay } from '@/hooks/useOverlay';
 import { useTheme } from '@/hooks/useTheme';
@@ -21,10 +20,8 @@ import type { PickerProps } from './types';
 
 // No clock changed on this date, so it has every time of day.
 const PLAIN_DAY = '2001-01-10';
-const DATE_RANGE = {
-  minimumDate: new Date(LIMITS.firstYear, 0, 1),
-  maximumDate: new Date(LIMITS.lastYear, 11, 31),
-};
+// Wider than the pay range, for dates such as birthdays. Each form's schema applies its own range.
+const DATE_RANGE = { minimumDate: new Date(1900, 0, 1), maximumDate: new Date(2100, 11, 31) };
 
 function toDate({ mode, value }: PickerProps): Date {
   if (mode === 'time') return new Date(instantOf(PLAIN_DAY, value || '12:00'));

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { LIMITS } from '@/constants/limits';
 import { SIZE, TYPE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -9,7 +8,7 @@ import { useFieldStyles } from '../Field';
 import { layout } from '../layout';
 import type { PickerProps } from './types';
 
-const DATE_RANGE = { min: `${LIMITS.firstYear}-01-01`, max: `${LIMITS.lastYear}-12-31` };
+const DATE_RANGE = { min: '1900-01-01', max: '2100-12-31' };
 
 export function Picker({ mode, label, value, onChange, onBlur, isInvalid }: PickerProps) {
   const frame = useFieldStyles();

@@ -1,0 +1,120 @@
+import { memo, useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { FlatList, useWindowDimensions, View } from 'react-native';
+import Animated, {
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+
+import { useContentPadding } from '@/components/ui/Screen';
+import { RADIUS, SIZE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+import { summarizeNumberColumns } from '@/rules/entry-aggregation';
+import { listIds } from '@/rules/lists';
+import { clamp, sum } from '@/rules/numbers';
+import type { Database, Entry } from '@/types/database';
+
+import { EntryRow } from './EntryRow';
+import { COLUMN_WIDTHS, ROW_HEIGHT } from './table-layout';
+import { TableHeader } from './TableHeader';
+import { TotalsRow } from './TotalsRow';
+
+type EntryTableProps = {
+  database: Database;
+  entries: readonly Entry[];
+  query: string;
+  /** The table scrolls to this entry when the id changes. */
+  addedEntryId: string | undefined;
+};
+
+const MIN_TITLE_WIDTH_RATIO = 0.4;
+
+export const EntryTable = memo(function EntryTable({
+  database,
+  entries,
+  query,
+  addedEntryId,
+}: EntryTableProps) {
+  const styles = useStyles();
+  const { paddingBottom } = useContentPadding(true);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { id: databaseId, properties, view } = database;
+  const listRef = useRef<FlatList<Entry>>(null);
+  const scrollX = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) =>
+    scrollX.set(contentOffset.x),
+  );
+  const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
+  const scale = clamp(fontScale, 1, 2);
+  const rowHeight = Math.round(ROW_HEIGHT * scale);
+
+  const tableLayout = useMemo(() => {
+    const summaries = summarizeNumberColumns(entries, properties);
+    const columns = properties.map((property) => ({
+      property,
+      width: COLUMN_WIDTHS[property.type] * scale,
+      summary: summaries.get(property.id),
+    }));
+    const viewportWidth = Math.min(windowWidth, SIZE.column);
+    const columnsWidth = sum(columns.map(({ width }) => width));
+    const titleWidth = Math.max(
+      Math.round(viewportWidth * MIN_TITLE_WIDTH_RATIO),
+      viewportWidth - columnsWidth,
+    );
+    return { columns, titleWidth, rowHeight, pinnedStyle, width: titleWidth + columnsWidth };
+  }, [entries, properties, windowWidth, scale, rowHeight, pinnedStyle]);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [view.sort, view.filters, query]);
+
+  const scrollToEntry = useEffectEvent((entryId: string) => {
+    const index = listIds(entries).indexOf(entryId);
+    if (index >= 0) listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  });
+  useEffect(() => {
+    if (addedEntryId) scrollToEntry(addedEntryId);
+  }, [addedEntryId]);
+
+  return (
+    <View style={styles.table}>
+      <Animated.ScrollView
+        horizontal
+        bounces={false}
+        overScrollMode="never"
+        keyboardShouldPersistTaps="handled"
+        onScroll={handleScroll}
+        scrollEventThrottle={1}
+      >
+        <View style={{ width: tableLayout.width }}>
+          <TableHeader database={database} tableLayout={tableLayout} />
+          <TotalsRow rowCount={entries.length} tableLayout={tableLayout} />
+          <FlatList
+            ref={listRef}
+            data={entries}
+            renderItem={({ item }) => (
+              <EntryRow databaseId={databaseId} entry={item} tableLayout={tableLayout} />
+            )}
+            // Rows are stateless, so index keys let a sort update them instead of remounting them.
+            keyExtractor={(_, index) => String(index)}
+            getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
+            initialNumToRender={12}
+            windowSize={5}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ paddingBottom }}
+          />
+        </View>
+      </Animated.ScrollView>
+    </View>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  table: {
+    flex: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+}));

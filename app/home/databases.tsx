@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { confirmDatabaseDeletion } from '@/components/database/confirm-database-deletion';
+import { DatabaseRow } from '@/components/database/DatabaseRow';
+import { DatabaseSheet } from '@/components/database/DatabaseSheet';
+import { Button } from '@/components/ui/Button';
+import { type RowMenu, SortableList } from '@/components/ui/drag/SortableList';
+import { SortHandle } from '@/components/ui/drag/SortHandle';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { layout } from '@/components/ui/layout';
+import { createDeleteItem } from '@/components/ui/menu-items';
+import { Screen, useContentPadding } from '@/components/ui/Screen';
+import { LIMITS } from '@/constants/limits';
+import { deleteDatabase, moveDatabase, type NewDatabase } from '@/context/database-actions';
+import { databasesStore, selectDatabaseList } from '@/context/database-stores';
+import { showProblem } from '@/context/prompt-store';
+import { useSaved } from '@/context/storage/saved-store';
+import { listIds } from '@/rules/lists';
+import type { Database } from '@/types/database';
+
+import { TemplateSheet } from './databases/_components/TemplateSheet';
+
+export function DatabasesScreen() {
+  const { t } = useTranslation();
+  const padding = useContentPadding(true);
+  const databasesById = useSaved(databasesStore);
+  const databases = selectDatabaseList(databasesById);
+  const [isChoosingTemplate, setIsChoosingTemplate] = useState(false);
+  const [editor, setEditor] = useState<{ database?: Database; template?: NewDatabase }>();
+
+  function addDatabase() {
+    if (databases.length >= LIMITS.databases) showProblem('databases.problems.tooManyDatabases');
+    else setIsChoosingTemplate(true);
+  }
+
+  async function confirmAndDelete(database: Database) {
+    if (await confirmDatabaseDeletion(database)) await deleteDatabase(database.id);
+  }
+
+  function renderRow(id: string) {
+    const database = databasesById[id];
+    if (!database) return null;
+    return (
+      <DatabaseRow
+        database={database}
+        accessory={<SortHandle id={id} name={database.name} />}
+        style={layout.spacedRow}
+        testID="database-row"
+      />
+    );
+  }
+
+  function getMenu(id: string): RowMenu | undefined {
+    const database = databasesById[id];
+    return (
+      database && {
+        title: database.name,
+        items: [
+          { icon: 'edit', title: t('databases.rename'), onPress: () => setEditor({ database }) },
+          createDeleteItem(() => confirmAndDelete(database)),
+        ],
+      }
+    );
+  }
+
+  return (
+    <Screen
+      eyebrow={t('common.appName')}
+      title={t('tabs.databases')}
+      add={{ label: t('databases.create'), onPress: addDatabase }}
+      isFixed
+    >
+      <SortableList
+        ids={listIds(databases)}
+        renderRow={renderRow}
+        getMenu={getMenu}
+        onMove={moveDatabase}
+        contentContainerStyle={padding}
+        ListEmptyComponent={
+          <EmptyState
+            icon="table-chart"
+            title={t('databases.emptyTitle')}
+            message={t('databases.emptyMessage')}
+          >
+            <Button icon="add" label={t('databases.create')} onPress={addDatabase} />
+          </EmptyState>
+        }
+      />
+      {isChoosingTemplate && (
+        <TemplateSheet
+          onSelect={(template) => setEditor({ template })}
+          onClose={() => setIsChoosingTemplate(false)}
+        />
+      )}
+      {editor && <DatabaseSheet {...editor} onClose={() => setEditor(undefined)} />}
+    </Screen>
+  );
+}
