@@ -12,3 +12,5 @@ export type DocumentKind<Data = unknown> = {
 
 /** Documents' data by their names. */
 export type Documents = ReadonlyMap<string, unknown>;
+
+export type NamedDocument = { kind: DocumentKind; name: string; data: unknown };
