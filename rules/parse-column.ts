@@ -1,3 +1,4 @@
+import { LIMITS } from '@/constants/limits';
 import type { PropertyOption, PropertyType, PropertyValue } from '@/types/database';
 import type { Day } from '@/types/primitives';
 
@@ -34,9 +35,15 @@ function parseCheckbox(text: string): boolean | undefined {
   return FALSE_WORDS.has(word) ? false : undefined;
 }
 
-function parseUnambiguousDate(text: string): Day | undefined {
+export function isAmbiguousDate(text: string): boolean {
   const [dayFirst, monthFirst] = [parseDate(text, 'dayFirst'), parseDate(text, 'monthFirst')];
-  return dayFirst && monthFirst && dayFirst !== monthFirst ? undefined : (dayFirst ?? monthFirst);
+  return dayFirst !== undefined && monthFirst !== undefined && dayFirst !== monthFirst;
+}
+
+function parseUnambiguousDate(text: string): Day | undefined {
+  return isAmbiguousDate(text)
+    ? undefined
+    : (parseDate(text, 'dayFirst') ?? parseDate(text, 'monthFirst'));
 }
 
 /** Parses non-blank `input` for a type without options. Returns undefined if it does not fit. */
@@ -44,6 +51,7 @@ export function parseScalar(
   input: string,
   { type, decimalMark, dateOrder }: ColumnFormat,
 ): PropertyValue | undefined {
+  if (input.length > LIMITS.textLength) return undefined;
   const text = input.trim();
   switch (type) {
     case 'number':
@@ -55,7 +63,7 @@ export function parseScalar(
     case 'url':
       return parseLink(text) === undefined ? undefined : text;
     default:
-      return input;
+      return text;
   }
 }
 
