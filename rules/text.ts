@@ -30,3 +30,9 @@ export function truncateText(text: string, maxLength: number): string {
 export function joinDetails(...parts: (string | false | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Removes the characters that file systems or file URLs reserve, and bounds the length. */
+export function createFileName(baseName: string, extension: string): string {
+  const safeName = baseName.replace(/[\\/:*?"<>|#%\s]+/g, ' ').replace(/^[. ]+/, '');
+  return `${truncateText(safeName, 60).trim() || 'Paytide'}.${extension}`;
+}
