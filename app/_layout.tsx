@@ -40,6 +40,9 @@ export function RootLayout({ services, children }: RootLayoutProps) {
             <ErrorBoundary fallback={() => null}>
               <LazyComponent name="BackgroundTasks" />
             </ErrorBoundary>
+            <ErrorBoundary fallback={() => null}>
+              <LazyComponent name="GlobalOverlays" />
+            </ErrorBoundary>
             <Prompts />
             {children}
           </ThemeProvider>

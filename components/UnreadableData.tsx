@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { openRestore, resetBackupStatus } from '@/context/backup-status-store';
 import { confirm, showToast } from '@/context/prompt-store';
 import type { Loadable, LoadProblem } from '@/context/storage/saved-store';
 
@@ -16,7 +17,7 @@ export function UnreadableData({ stores, problem }: UnreadableDataProps) {
     if (results.includes(false)) showToast(t('storage.stillUnreadable'));
   }
 
-  async function setAside() {
+  async function quarantineDamagedData() {
     const confirmLabel = t('storage.setAside');
     if (
       !(await confirm({
@@ -26,6 +27,8 @@ export function UnreadableData({ stores, problem }: UnreadableDataProps) {
       }))
     )
       return;
+    // The automatic backup may hold an intact copy, which the next upload must not replace.
+    await resetBackupStatus();
     const damaged = stores.filter((store) => store.getState().status === 'damaged');
     await Promise.all(damaged.map((store) => store.setAside())).catch(() =>
       showToast(t('storage.stillUnreadable')),
@@ -40,8 +43,14 @@ export function UnreadableData({ stores, problem }: UnreadableDataProps) {
       message={t(`storage.${problem}`)}
     >
       <Button label={t('common.tryAgain')} icon="refresh" onPress={retry} />
+      <Button
+        variant="secondary"
+        icon="restore"
+        label={t('backup.restore')}
+        onPress={openRestore}
+      />
       {problem === 'damaged' && (
-        <Button variant="link" label={t('storage.setAside')} onPress={setAside} />
+        <Button variant="link" label={t('storage.setAside')} onPress={quarantineDamagedData} />
       )}
     </EmptyState>
   );

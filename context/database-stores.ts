@@ -8,7 +8,7 @@ import {
   type EntryReference,
 } from '@/types/database';
 
-import { getDocumentStore, savedGroup, type SavedStore } from './storage/saved-store';
+import { documentName, getDocumentStore, savedGroup, type SavedStore } from './storage/saved-store';
 
 export const databasesStore = savedGroup(DATABASE_KIND);
 
@@ -19,8 +19,13 @@ export function getEntriesStore(databaseId: string): SavedStore<EntryShards> {
 /** Saving this instance deletes the page's document. */
 export const EMPTY_PAGE: Block[] = [];
 
-export function getPageStore({ databaseId, entryId }: EntryReference): SavedStore<Block[]> {
-  return getDocumentStore(PAGE_KIND, EMPTY_PAGE, `${databaseId}:${entryId}`);
+const getPageId = ({ databaseId, entryId }: EntryReference) => `${databaseId}:${entryId}`;
+
+export const getPageName = (reference: EntryReference) =>
+  documentName(PAGE_KIND, getPageId(reference));
+
+export function getPageStore(reference: EntryReference): SavedStore<Block[]> {
+  return getDocumentStore(PAGE_KIND, EMPTY_PAGE, getPageId(reference));
 }
 
 /** A selector for `databasesStore` that returns the databases in the user's order. */

@@ -3,7 +3,7 @@ import { groupItems } from '@/rules/lists';
 import { PAGE_KIND } from '@/types/block';
 import { DATABASE_KIND, ENTRY_SHARD_KIND } from '@/types/database';
 
-import { getImageOwner } from './page-images';
+import { getImageOwner, getImagePageName } from './page-images';
 import { deleteOwnedDocuments, listOwnerIds, listQuarantinedKeys } from './storage/bulk';
 import { readStoredTexts } from './storage/documents';
 import { flushSaves } from './storage/save-queue';
@@ -35,11 +35,7 @@ async function deleteOrphanedDatabases(): Promise<void> {
 }
 
 async function deleteOrphanedImages(): Promise<void> {
-  const fileNamesByPage = groupItems(await listImages(), (fileName) => {
-    const { databaseId, entryId } = getImageOwner(fileName);
-    return documentName(PAGE_KIND, `${databaseId}:${entryId}`);
-  });
-  for (const [name, fileNames] of fileNamesByPage) {
+  for (const [name, fileNames] of groupItems(await listImages(), getImagePageName)) {
     const pageText = (await readStoredTexts(PAGE_KIND, { name })).get(name) ?? '';
     // Undo can still restore the images of a page that was opened since launch.
     if (isLoaded(name)) continue;

@@ -5,6 +5,8 @@ import type { PickedImage } from '@/device/image-picker';
 import type { Block } from '@/types/block';
 import type { EntryReference } from '@/types/database';
 
+import { getPageName } from './database-stores';
+
 export async function isImageStorageFull(): Promise<boolean> {
   return (await countImageBytes()) >= LIMITS.imageMegabytes * BYTES_PER_MEGABYTE;
 }
@@ -23,4 +25,9 @@ export async function createImageBlock(
 export function getImageOwner(fileName: string): EntryReference {
   const [databaseId = '', entryId = ''] = fileName.split('_');
   return { databaseId, entryId };
+}
+
+/** Returns the document name of the page that owns the image `fileName`. */
+export function getImagePageName(fileName: string): string {
+  return getPageName(getImageOwner(fileName));
 }

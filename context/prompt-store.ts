@@ -21,8 +21,9 @@ type Prompts = {
   hosts: string[];
 };
 
-const TOAST_TIME = 4000;
-const ACTION_TOAST_TIME = 8000;
+const MIN_TOAST_DURATION_MS = 4000;
+const ACTION_TOAST_DURATION_MS = 8000;
+const READING_MS_PER_CHARACTER = 70;
 
 export const usePrompts = create<Prompts>(() => ({ hosts: [] }));
 
@@ -48,7 +49,11 @@ export function hideToast(): void {
 
 export function showToast(message: string, action?: Toast['action']): void {
   clearTimeout(toastTimer);
-  toastTimer = setTimeout(hideToast, action ? ACTION_TOAST_TIME : TOAST_TIME);
+  const minDuration = action ? ACTION_TOAST_DURATION_MS : MIN_TOAST_DURATION_MS;
+  toastTimer = setTimeout(
+    hideToast,
+    Math.max(minDuration, message.length * READING_MS_PER_CHARACTER),
+  );
   usePrompts.setState({ toast: { message, action } });
 }
 

@@ -1,4 +1,6 @@
+import { momentAt, timeOf } from '@/rules/clock';
 import { WEEKDAYS } from '@/rules/days';
+import type { ShiftSpan } from '@/rules/shifts';
 
 import { i18n } from '.';
 import { createDateFormat } from './date-format';
@@ -42,3 +44,13 @@ export function createFormat(conventions: Conventions) {
 }
 
 export type Format = ReturnType<typeof createFormat>;
+
+/** Formats epoch milliseconds as a local date and time. */
+export function formatInstant(instant: number, format: Format): string {
+  const { day, second } = momentAt(instant);
+  return `${format.day(day, 'medium')}, ${format.time(timeOf(second / 60))}`;
+}
+
+export function formatShiftHours({ start, end }: ShiftSpan, format: Format): string {
+  return `${format.time(timeOf(start))}–${format.time(timeOf(end))}`;
+}

@@ -1,8 +1,8 @@
+import { useAutomaticBackup } from '../_hooks/useAutomaticBackup';
 import { useHolidaySync } from '../_hooks/useHolidaySync';
 import { useMilestoneSync } from '../_hooks/useMilestoneSync';
 import { useOrphanCleanup } from '../_hooks/useOrphanCleanup';
 import { useReminderSync } from '../_hooks/useReminderSync';
-import { MilestoneCelebration } from './MilestoneCelebration';
 
 /** Keeps derived state in sync with the stores on every screen. Mounts after the first render. */
 export function BackgroundTasks() {
@@ -10,5 +10,6 @@ export function BackgroundTasks() {
   useHolidaySync();
   useMilestoneSync();
   useOrphanCleanup();
-  return <MilestoneCelebration />;
+  useAutomaticBackup();
+  return null;
 }

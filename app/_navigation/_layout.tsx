@@ -28,6 +28,10 @@ const SCREENS: Record<keyof StackRoutes, FunctionComponent> = {
   ]),
   entry: screenOf(<LazyComponent name="EntryScreen" />, 'tabs.databases', [databasesStore]),
   project: screenOf(<LazyComponent name="ProjectScreen" />, 'tabs.projects', [projectsStore]),
+  statistics: screenOf(<LazyComponent name="StatisticsScreen" />, 'statistics.title', PAY_STORES),
+  report: screenOf(<LazyComponent name="ReportScreen" />, 'report.title', PAY_STORES),
+  upgrade: screenOf(<LazyComponent name="UpgradeScreen" />, 'premium.title'),
+  backup: screenOf(<LazyComponent name="BackupScreen" />, 'backup.title'),
   purchasingPower: screenOf(<LazyComponent name="PurchasingPowerScreen" />, 'purchases.title', [
     ...PAY_STORES,
     purchaseItemsStore,

@@ -14,3 +14,8 @@ export { DatabasesScreen } from '../home/databases';
 export { ProjectsScreen } from '../home/projects';
 export { ProjectScreen } from '../project';
 export { PropertiesScreen } from '../properties';
+export { GlobalOverlays } from '../_components/GlobalOverlays';
+export { BackupScreen } from '../backup';
+export { ReportScreen } from '../report';
+export { StatisticsScreen } from '../statistics';
+export { UpgradeScreen } from '../upgrade';

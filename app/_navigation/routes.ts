@@ -16,6 +16,10 @@ export type StackRoutes = {
   salary: undefined;
   schedule: undefined;
   purchasingPower: undefined;
+  statistics: undefined;
+  report: { year: number } | undefined;
+  upgrade: undefined;
+  backup: undefined;
   database: { databaseId: string };
   properties: { databaseId: string };
   entry: EntryReference;

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AdBanner } from '@/components/AdBanner';
 import { confirmDatabaseDeletion } from '@/components/database/confirm-database-deletion';
 import { DatabaseRow } from '@/components/database/DatabaseRow';
 import { DatabaseSheet } from '@/components/database/DatabaseSheet';
@@ -8,17 +9,21 @@ import { Button } from '@/components/ui/Button';
 import { type RowMenu, SortableList } from '@/components/ui/drag/SortableList';
 import { SortHandle } from '@/components/ui/drag/SortHandle';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { layout } from '@/components/ui/layout';
 import { createDeleteItem } from '@/components/ui/menu-items';
 import { Screen, useContentPadding } from '@/components/ui/Screen';
 import { LIMITS } from '@/constants/limits';
+import { type CsvImport, pickCsvFile } from '@/context/csv-actions';
 import { deleteDatabase, moveDatabase, type NewDatabase } from '@/context/database-actions';
 import { databasesStore, selectDatabaseList } from '@/context/database-stores';
 import { showProblem } from '@/context/prompt-store';
 import { useSaved } from '@/context/storage/saved-store';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { listIds } from '@/rules/lists';
 import type { Database } from '@/types/database';
 
+import { ImportSheet } from './databases/_components/ImportSheet';
 import { TemplateSheet } from './databases/_components/TemplateSheet';
 
 export function DatabasesScreen() {
@@ -26,8 +31,14 @@ export function DatabasesScreen() {
   const padding = useContentPadding(true);
   const databasesById = useSaved(databasesStore);
   const databases = selectDatabaseList(databasesById);
+  const { runAction, isRunning } = useAsyncAction();
+  const [csvImport, setCsvImport] = useState<CsvImport>();
   const [isChoosingTemplate, setIsChoosingTemplate] = useState(false);
   const [editor, setEditor] = useState<{ database?: Database; template?: NewDatabase }>();
+
+  function chooseCsvFile() {
+    return runAction(async () => setCsvImport(await pickCsvFile()), 'problems.fileUnreadable');
+  }
 
   function addDatabase() {
     if (databases.length >= LIMITS.databases) showProblem('databases.problems.tooManyDatabases');
@@ -69,6 +80,15 @@ export function DatabasesScreen() {
       eyebrow={t('common.appName')}
       title={t('tabs.databases')}
       add={{ label: t('databases.create'), onPress: addDatabase }}
+      actions={
+        <IconButton
+          icon="upload-file"
+          label={t('csv.import')}
+          aria-busy={isRunning}
+          onPress={chooseCsvFile}
+          testID="import-csv"
+        />
+      }
       isFixed
     >
       <SortableList
@@ -84,8 +104,15 @@ export function DatabasesScreen() {
             message={t('databases.emptyMessage')}
           >
             <Button icon="add" label={t('databases.create')} onPress={addDatabase} />
+            <Button
+              variant="secondary"
+              icon="upload-file"
+              label={t('csv.import')}
+              onPress={chooseCsvFile}
+            />
           </EmptyState>
         }
+        ListFooterComponent={<AdBanner style={layout.spacedRow} />}
       />
       {isChoosingTemplate && (
         <TemplateSheet
@@ -93,6 +120,7 @@ export function DatabasesScreen() {
           onClose={() => setIsChoosingTemplate(false)}
         />
       )}
+      {csvImport && <ImportSheet csvImport={csvImport} onClose={() => setCsvImport(undefined)} />}
       {editor && <DatabaseSheet {...editor} onClose={() => setEditor(undefined)} />}
     </Screen>
   );

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { AdBanner } from '@/components/AdBanner';
 import { BlurToggle } from '@/components/BlurToggle';
+import { StatisticsRow } from '@/components/StatisticsRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { useFormat } from '@/hooks/useFormat';
@@ -39,6 +41,8 @@ export function LiveScreen() {
         detail={t('purchases.linkDetail')}
         onPress={() => navigate('purchasingPower')}
       />
+      <StatisticsRow />
+      <AdBanner />
     </Screen>
   );
 }

@@ -8,7 +8,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { settingsStore } from '@/context/settings-store';
 
+import { BackupRow } from './settings/_components/BackupRow';
 import { PreferencesGroup } from './settings/_components/PreferencesGroup';
+import { PremiumGroup } from './settings/_components/PremiumGroup';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -31,10 +33,14 @@ export function SettingsScreen() {
           onPress={() => navigate('schedule')}
         />
       </Group>
+      <PremiumGroup />
       <Loaded stores={[settingsStore]}>
         <ReminderGroup />
         <PreferencesGroup />
       </Loaded>
+      <Group title={t('settings.supportGroup')}>
+        <BackupRow />
+      </Group>
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { Group } from '@/components/ui/Group';
 import { SelectRow } from '@/components/ui/SelectRow';
 import { Text } from '@/components/ui/Text';
 import { LANGUAGE_CHOICES } from '@/constants/languages';
+import { openRestore } from '@/context/backup-status-store';
 import { useLocale } from '@/context/locale-store';
 import { changeSettings, settingsStore } from '@/context/settings-store';
 import { useLoadStatus } from '@/hooks/useLoadStatus';
@@ -36,6 +37,7 @@ export function WelcomeScreen({ onStart }: WelcomeScreenProps) {
         </Group>
       )}
       <Button label={t('onboarding.getStarted')} onPress={onStart} />
+      <Button variant="link" label={t('backup.restore')} onPress={openRestore} />
     </Showcase>
   );
 }

@@ -1,12 +1,29 @@
 import { encodeDocument } from '@/formats/document';
-import type { DocumentKind } from '@/types/document';
+import type { DocumentKind, NamedDocument } from '@/types/document';
+import { RECORD_KINDS } from '@/types/record-kinds';
 
 import { listKeys, removeKeys } from './disk';
+import { readStoredTexts } from './documents';
 import { KEPT_PREFIX, keyPrefix, switchGeneration } from './generation';
-import { dropPending, enqueueStorageTask } from './save-queue';
+import { dropPending, enqueueStorageTask, flushSaves } from './save-queue';
 import { openStores } from './saved-store';
 
-export type NamedDocument = { kind: DocumentKind; name: string; data: unknown };
+/** Returns a consistent snapshot of the stored text of every record, by document name. */
+export async function readAllRecordTexts(): Promise<Map<string, string>> {
+  if (!(await flushSaves()))
+    throw new Error('Cannot snapshot the records while writes are failing');
+  return enqueueStorageTask(async () => {
+    const texts = new Map<string, string>();
+    for (const { kind, idCount } of RECORD_KINDS) {
+      for (const [name, text] of await readStoredTexts(kind, {
+        name: kind.name,
+        isGroup: idCount > 0,
+      }))
+        texts.set(name, text);
+    }
+    return texts;
+  });
+}
 
 /** Atomically replaces all records with `documents`. If it rejects, nothing has changed. */
 export function replaceAllRecords(documents: readonly NamedDocument[]): Promise<void> {
@@ -48,4 +65,8 @@ export function deleteOwnedDocuments(kind: DocumentKind, ownerId: string): Promi
 /** Returns the keys of the damaged documents that the user chose to continue without. */
 export function listQuarantinedKeys(): Promise<string[]> {
   return listKeys(KEPT_PREFIX);
+}
+
+export function deleteQuarantinedDocuments(): Promise<void> {
+  return enqueueStorageTask(() => removeKeys((key) => key.startsWith(KEPT_PREFIX)));
 }

@@ -149,3 +149,9 @@ export function useSaved<Data, Part>(store: SavedStore<Data>, select: (data: Dat
 export function useSaved<Data>(store: SavedStore<Data>, select = (data: Data): unknown => data) {
   return useStore(store, (state) => select(state.data));
 }
+
+/** Loads a store whose data can be recreated, quarantining its document if it is unreadable. */
+export async function loadOrReset<Data>(store: SavedStore<Data>): Promise<Data> {
+  if (!(await store.load())) await store.setAside();
+  return store.getState().data;
+}

@@ -1,4 +1,5 @@
 import type { Language } from '@/constants/languages';
+import { premiumStore } from '@/context/premium-store';
 import { flushSaves } from '@/context/storage/save-queue';
 import { momentAt } from '@/rules/clock';
 
@@ -16,6 +17,7 @@ export async function loadSample(size: SampleSize, language?: Language): Promise
   const today = momentAt(Date.now()).day;
   const random = createRandom(2027);
   await loadScenario({ ...sampleWorkingLife(today, isLarge ? 20 : 2, random), language });
+  if (await premiumStore.load()) premiumStore.update(() => false);
   seedMilestones();
   seedPurchaseItems();
   await seedDatabases(isLarge, today, random);

@@ -38,6 +38,9 @@ export class File {
   async base64() {
     return files.get(this.uri).toString('base64');
   }
+  async arrayBuffer() {
+    return (await this.bytes()).buffer;
+  }
   async bytes() {
     return new Uint8Array(files.get(this.uri));
   }

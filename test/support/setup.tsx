@@ -55,3 +55,6 @@ beforeEach(() => jest.requireActual('./file-system').files.clear());
 
 // The preset's TextInput mock lacks this method.
 jest.requireActual('react-native').TextInput.prototype.setSelection = jest.fn();
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));

@@ -16,7 +16,7 @@ import { useMinuteClock } from '@/hooks/useClock';
 import { fieldProps, useDraft } from '@/hooks/useDraft';
 import { useFormat } from '@/hooks/useFormat';
 import { useLedger } from '@/hooks/useLedger';
-import { timeOf } from '@/rules/clock';
+import { formatShiftHours } from '@/i18n/format';
 import { findDayOffName, ManualTimeFormSchema } from '@/rules/days-off';
 import { round, times } from '@/rules/fraction';
 import { formatHoursAndMinutes, readDuration } from '@/rules/typed-duration';
@@ -62,9 +62,7 @@ export function DaySheet({ day, onClose }: DaySheetProps) {
       <View style={layout.row}>
         <Pill label={t(`schedule.dayTypes.${kind}`)} {...DAY_MARKERS[kind]} />
         <Text variant="small" color="muted" style={layout.fill}>
-          {shift
-            ? `${format.time(timeOf(shift.start))}–${format.time(timeOf(shift.end))}`
-            : findDayOffName(daysOff, day)}
+          {shift ? formatShiftHours(shift, format) : findDayOffName(daysOff, day)}
         </Text>
       </View>
       <SplitRow

@@ -1,0 +1,31 @@
+import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
+
+import { BACKUP_STATUS_KIND, type BackupStatus } from '@/types/backup';
+
+import { flushSaves } from './storage/save-queue';
+import { getDocumentStore, loadOrReset } from './storage/saved-store';
+
+const INITIAL_STATUS: BackupStatus = { hasChanges: true };
+
+export const backupStatusStore = getDocumentStore(BACKUP_STATUS_KIND, INITIAL_STATUS);
+
+export const useIsRestoreOpen = create(() => false);
+
+export function openRestore(): void {
+  useIsRestoreOpen.setState(true, true);
+}
+
+export async function updateBackupStatus(changes: Partial<BackupStatus>): Promise<void> {
+  await loadOrReset(backupStatusStore);
+  backupStatusStore.update((status) =>
+    shallow(status, { ...status, ...changes }) ? status : { ...status, ...changes },
+  );
+}
+
+/** Drops ownership of the stored backup, so that it is not overwritten without confirmation. */
+export async function resetBackupStatus(): Promise<void> {
+  await loadOrReset(backupStatusStore);
+  backupStatusStore.update(() => INITIAL_STATUS);
+  await flushSaves();
+}
