@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { MASK } from '@/constants/mask';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { blursByDefault, revealBriefly } from '@/context/blur-store';
 import { settingsStore } from '@/context/settings-store';
@@ -15,8 +16,6 @@ import { Text, type TextProps } from './ui/Text';
 export type PrivateProps = Pick<TextProps, 'variant' | 'color' | 'centered' | 'testID'> & {
   children: ReactNode;
 };
-
-const MASK = '•••••';
 
 /** Anything from which pay can be worked out. While hidden it is replaced, not covered. */
 export function Private({ children, ...mask }: PrivateProps) {

@@ -11,6 +11,7 @@ import { useIsPremium } from '@/hooks/usePremium';
 import { loadSample } from '../samples';
 import { DevSettingRow } from './DevSettingRow';
 import { ScheduledReminders } from './ScheduledReminders';
+import { WidgetPreview } from './WidgetPreview';
 
 type PanelSheetProps = { onClose: () => void };
 
@@ -20,6 +21,7 @@ export function PanelSheet({ onClose }: PanelSheetProps) {
   const isPremium = useIsPremium();
   return (
     <Sheet overlay={sheet} title="Dev panel">
+      <WidgetPreview closePanel={sheet.close} />
       <DevSettingRow
         name="permission"
         title="Notification permission"

@@ -27,6 +27,7 @@ jest.mock('expo-haptics', () => ({
 }));
 jest.mock('expo-linking', () => ({
   getLinkingURL: jest.fn(() => null),
+  clearInitialURL: jest.fn(),
   addEventListener: jest.fn(() => ({ remove() {} })),
   openURL: jest.fn(async () => true),
   openSettings: jest.fn(async () => {}),
@@ -58,3 +59,11 @@ jest.requireActual('react-native').TextInput.prototype.setSelection = jest.fn();
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+jest.mock('expo-widgets', () => {
+  const widgets = {
+    EarningsWidget: { updateTimeline: jest.fn() },
+    PaydayWidget: { updateTimeline: jest.fn() },
+  };
+  return { createWidget: (name) => widgets[name] };
+});
