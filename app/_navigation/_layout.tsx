@@ -32,6 +32,8 @@ const SCREENS: Record<keyof StackRoutes, FunctionComponent> = {
   report: screenOf(<LazyComponent name="ReportScreen" />, 'report.title', PAY_STORES),
   upgrade: screenOf(<LazyComponent name="UpgradeScreen" />, 'premium.title'),
   backup: screenOf(<LazyComponent name="BackupScreen" />, 'backup.title'),
+  help: screenOf(<LazyComponent name="HelpScreen" />, 'help.title'),
+  about: screenOf(<LazyComponent name="AboutScreen" />, 'about.title'),
   purchasingPower: screenOf(<LazyComponent name="PurchasingPowerScreen" />, 'purchases.title', [
     ...PAY_STORES,
     purchaseItemsStore,

@@ -19,3 +19,5 @@ export { BackupScreen } from '../backup';
 export { ReportScreen } from '../report';
 export { StatisticsScreen } from '../statistics';
 export { UpgradeScreen } from '../upgrade';
+export { AboutScreen } from '../about';
+export { HelpScreen } from '../help';

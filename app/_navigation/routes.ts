@@ -20,6 +20,8 @@ export type StackRoutes = {
   report: { year: number } | undefined;
   upgrade: undefined;
   backup: undefined;
+  help: undefined;
+  about: undefined;
   database: { databaseId: string };
   properties: { databaseId: string };
   entry: EntryReference;

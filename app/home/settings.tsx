@@ -40,6 +40,19 @@ export function SettingsScreen() {
       </Loaded>
       <Group title={t('settings.supportGroup')}>
         <BackupRow />
+        <ListRow
+          icon="help-outline"
+          tone="teal"
+          title={t('help.title')}
+          detail={t('help.linkDetail')}
+          onPress={() => navigate('help')}
+        />
+        <ListRow
+          icon="info-outline"
+          tone="teal"
+          title={t('about.title')}
+          onPress={() => navigate('about')}
+        />
       </Group>
     </Screen>
   );

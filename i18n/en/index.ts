@@ -1,8 +1,10 @@
+import about from './about.json';
 import backup from './backup.json';
 import common from './common.json';
 import csv from './csv.json';
 import databases from './databases.json';
 import editor from './editor.json';
+import help from './help.json';
 import live from './live.json';
 import milestones from './milestones.json';
 import onboarding from './onboarding.json';
@@ -21,13 +23,16 @@ import statistics from './statistics.json';
 import storage from './storage.json';
 import tabs from './tabs.json';
 import templates from './templates.json';
+import widgets from './widgets.json';
 
 export default {
+  about,
   backup,
   common,
   csv,
   databases,
   editor,
+  help,
   live,
   milestones,
   onboarding,
@@ -46,4 +51,5 @@ export default {
   storage,
   tabs,
   templates,
+  widgets,
 };
