@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import * as rules from '@/rules/live';
 import { disk } from '@/test/support/android-storage';
-import { figure, install, launch, openApp, press, relaunch } from '@/test/support/app';
+import { figure, install, launchApp, openApp, press, relaunch } from '@/test/support/app';
 
 it('keeps an unreadable profile, says so, and leaves the rest usable', async () => {
   await install();
   disk.values.set(disk.keyOf('profile'), '{"v":1,"da');
-  await launch();
+  await launchApp();
   expect(screen.getByText('This data could not be opened')).toBeOnTheScreen();
 
   await press('Settings', 'tab');
@@ -19,7 +19,7 @@ it('keeps an unreadable profile, says so, and leaves the rest usable', async () 
 it('opens once a failed read works again', async () => {
   await install();
   disk.failsToRead = (key) => key.endsWith('profile');
-  await launch();
+  await launchApp();
   disk.mend();
   await press('Try again');
   expect(figure('live-hourly')).toBe('$28.74');
@@ -28,7 +28,7 @@ it('opens once a failed read works again', async () => {
 it('hides amounts when it cannot read whether they should be hidden', async () => {
   await install();
   disk.failsToRead = (key) => key.endsWith('settings');
-  await launch();
+  await launchApp();
   expect(figure('live-today')).toBe('Hidden');
 });
 

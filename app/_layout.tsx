@@ -8,6 +8,7 @@ import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { Prompts } from '@/components/ui/Prompts';
 import { profileStore } from '@/context/profile-store';
 import { ServicesContext } from '@/context/ServicesContext';
+import { useHasElapsed } from '@/hooks/useHasElapsed';
 
 import { CrashScreen } from './_components/CrashScreen';
 import { ThemeProvider } from './_components/ThemeProvider';
@@ -22,10 +23,14 @@ type RootLayoutProps = {
   children?: ReactNode;
 };
 
+// Evaluating the lazy module blocks the JavaScript thread, so it waits for the first frames.
+export const BACKGROUND_TASKS_DELAY_MS = 250;
+
 export function RootLayout({ services, children }: RootLayoutProps) {
   const hasLaunched = useLaunch();
   // A profile that cannot be read is not a new user's, and onboarding must not replace it.
   const isNewUser = useStore(profileStore, ({ status, data }) => status === 'ready' && !data);
+  const isStartupOver = useHasElapsed(hasLaunched, BACKGROUND_TASKS_DELAY_MS);
   useLifecycleWatch();
 
   if (!hasLaunched) return null;
@@ -38,10 +43,10 @@ export function RootLayout({ services, children }: RootLayoutProps) {
               {isNewUser ? <LazyComponent name="OnboardingLayout" /> : <StackLayout />}
             </ErrorBoundary>
             <ErrorBoundary fallback={() => null}>
-              <LazyComponent name="BackgroundTasks" />
+              {isStartupOver && <LazyComponent name="BackgroundTasks" />}
             </ErrorBoundary>
             <ErrorBoundary fallback={() => null}>
-              <LazyComponent name="GlobalOverlays" />
+              {isStartupOver && <LazyComponent name="GlobalOverlays" />}
             </ErrorBoundary>
             <Prompts />
             {children}

@@ -6,7 +6,7 @@ import { backupStatusStore } from '@/context/backup-status-store';
 import { refreshLocale } from '@/context/locale-store';
 import { createProfile } from '@/context/profile-store';
 import { disk } from '@/test/support/android-storage';
-import { figure, install, launch, openApp, pass, press, relaunch } from '@/test/support/app';
+import { figure, install, launchApp, openApp, pass, press, relaunch } from '@/test/support/app';
 import { createBackupStore } from '@/test/support/backup-store';
 import { seedBooks } from '@/test/support/databases';
 import { launchAt, openAt } from '@/test/support/navigation';
@@ -105,7 +105,7 @@ it('resumes automatic backups after a restore', async () => {
 it('restores from the unreadable-data screen', async () => {
   await seedForeignBackup();
   disk.values.set(disk.keyOf('profile'), '{"v":1,"da');
-  await launch({ backupStore });
+  await launchApp({ backupStore });
   await restoreFromStore();
   expect(figure('live-hourly')).toBe('$28.74');
 });

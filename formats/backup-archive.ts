@@ -1,4 +1,4 @@
-import JSZip from 'jszip';
+import type JSZip from 'jszip';
 import * as v from 'valibot';
 
 import { BYTES_PER_MEGABYTE, LIMITS } from '@/constants/limits';
@@ -13,6 +13,9 @@ const MANIFEST_PATH = 'backup.json';
 const IMAGE_DIRECTORY = 'images/';
 const ZIP_SIGNATURE = [0x50, 0x4b];
 
+// Loaded on first use, which keeps its evaluation out of every launch.
+const loadZipLibrary = async () => (await import('jszip')).default;
+
 /** JSZip schedules with microtasks on React Native, so it must be paused to let the UI run. */
 function collectStream<Output>(stream: JSZip.JSZipStreamHelper<Output>): Promise<Output> {
   const yieldIfDue = createTimeSlicer();
@@ -23,8 +26,9 @@ function collectStream<Output>(stream: JSZip.JSZipStreamHelper<Output>): Promise
 }
 
 /** Images are stored as separate, uncompressed files, since JPEG data does not deflate. */
-export function packArchive(backup: Backup): Promise<Uint8Array> {
-  const zip = new JSZip();
+export async function packArchive(backup: Backup): Promise<Uint8Array> {
+  const Zip = await loadZipLibrary();
+  const zip = new Zip();
   // JSZip encodes a string in chunks, which corrupts a surrogate pair on a chunk boundary.
   const manifest = new TextEncoder().encode(JSON.stringify({ ...backup, images: {} }));
   zip.file(MANIFEST_PATH, manifest, { compression: 'DEFLATE' });
@@ -68,12 +72,13 @@ async function assertInflatedSize(zip: JSZip): Promise<void> {
 }
 
 async function readArchive(bytes: Uint8Array): Promise<Backup> {
-  const zip = await JSZip.loadAsync(bytes);
+  const Zip = await loadZipLibrary();
+  const zip = await Zip.loadAsync(bytes);
   const manifest = zip.file(MANIFEST_PATH);
   if (!manifest) throw new ProblemError('backup.problems.foreign');
   await assertInflatedSize(zip);
   // Verifying checksums inflates every file, so it follows the size check.
-  await JSZip.loadAsync(bytes, { checkCRC32: true });
+  await Zip.loadAsync(bytes, { checkCRC32: true });
 
   const backup = parseBackup(await manifest.async('string'));
   for (const file of zip.file(new RegExp(`^${IMAGE_DIRECTORY}`))) {

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { RootLayout } from '@/app/_layout';
+import { BACKGROUND_TASKS_DELAY_MS, RootLayout } from '@/app/_layout';
 import { endReveal } from '@/context/blur-store';
 import { useLifecycle } from '@/context/lifecycle-store';
 import { usePrompts } from '@/context/prompt-store';
@@ -26,24 +26,24 @@ export async function install({ scenario = PLAIN, now = WORKDAY } = {}) {
   if (scenario) await loadScenario(scenario);
 }
 
-/** Starts the app cold on what is stored. */
-export async function launch(services = {}) {
+/** Cold-starts the app on the stored data and waits until its background tasks have mounted. */
+export async function launchApp(services = {}) {
   await restart();
   endReveal();
   useLifecycle.setState({ isActive: true });
   usePrompts.setState({ hosts: [] }, true);
   render(<RootLayout services={services} />);
-  for (let step = 0; step < 3; step++) await pass();
+  for (const duration of [0, BACKGROUND_TASKS_DELAY_MS, 0, 0]) await pass(duration);
 }
 
 export async function openApp({ services, ...options } = {}) {
   await install(options);
-  await launch(services);
+  await launchApp(services);
 }
 
 export async function relaunch(services) {
   screen.unmount();
-  await launch(services);
+  await launchApp(services);
 }
 
 export const setAppState = (state) =>

@@ -1,12 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 
-import { install, launch, press } from './app';
+import { install, launchApp, press } from './app';
 
 /** Cold-starts the app on the stored data through the deep link for `path`. */
 export async function launchAt(path, services) {
   getLinkingURL.mockReturnValueOnce(`paytide://${path}`);
-  await launch(services);
+  await launchApp(services);
 }
 
 /** Installs a scenario and cold-starts the app at `path`. */
