@@ -64,6 +64,7 @@ function PropertyList({ database }: { database: Database }) {
         accessory={<SortHandle id={id} name={property.name} />}
         onPress={() => setEditor({ property })}
         style={layout.spacedRow}
+        testID={`property-${property.type}`}
       />
     );
   }

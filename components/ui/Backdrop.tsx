@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { DURATION } from '@/constants/theme';
@@ -14,6 +14,9 @@ type BackdropProps = {
   children: ReactNode;
 };
 
+// react-native-web removes `role` from a covered modal but leaves its other ARIA attributes.
+const DIALOG_ROLE: object = { accessibilityRole: 'dialog' };
+
 /** The dimmed modal layer under a sheet or dialog. */
 export function Backdrop({ overlay, label, onDismiss, children }: BackdropProps) {
   const styles = useStyles();
@@ -22,6 +25,7 @@ export function Backdrop({ overlay, label, onDismiss, children }: BackdropProps)
   return (
     <Modal
       aria-label={label}
+      {...(Platform.OS === 'web' && DIALOG_ROLE)}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -37,6 +37,7 @@ export const DayCell = memo(function DayCell({
       )}
       onPress={() => onPress(day)}
       style={styles.target}
+      testID="calendar-day"
     >
       <View
         style={[
