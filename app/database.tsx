@@ -51,7 +51,7 @@ function DatabaseContent({ database }: { database: Database }) {
 
   const screenProps = {
     eyebrow: t('databases.entryCount', { count: totalCount }),
-    title: `${database.icon} ${database.name}`,
+    title: `${database.icon}\u00a0${database.name}`,
     add: { label: t('databases.addEntry'), onPress: addVisibleEntry },
     actions: (
       <>

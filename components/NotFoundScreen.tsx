@@ -1,14 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from './ui/Button';
 import { EmptyState } from './ui/EmptyState';
 import { Screen } from './ui/Screen';
+import { Wash } from './ui/Wash';
 
 /** Shown when a route's id refers to a record that no longer exists. */
 export function NotFoundScreen() {
   const { t } = useTranslation();
   const { goBack } = useNavigation();
+  // After a deletion, the screen stays mounted while it animates out.
+  if (!useIsFocused()) return <Wash />;
   return (
     <Screen eyebrow={t('common.appName')} title={t('common.notFoundTitle')}>
       <EmptyState

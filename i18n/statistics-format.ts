@@ -3,9 +3,14 @@ import type { PeriodSummary } from '@/rules/statistics';
 import { i18n } from '.';
 import type { Format } from './format';
 
-export function addSign(value: number, magnitudeText: string): string {
+function addSign(value: number, magnitudeText: string): string {
   if (value === 0) return magnitudeText;
   return `${value > 0 ? '+' : '−'}${magnitudeText}`;
+}
+
+export function formatChange(change: number, format: Format): string {
+  const rounded = Math.round(change * 1000) / 1000;
+  return addSign(rounded, format.percent(Math.abs(rounded), 1));
 }
 
 /** Abbreviates large axis values. iOS lacks compact number notation. */

@@ -7,6 +7,8 @@ import { getSelectedOptions } from './property-options';
 
 export type NumberSummary = {
   total: number;
+  /** An upper bound for the magnitude of each value and of the total. */
+  maxMagnitude: number;
   /** The minimum fraction digits to display, so that amounts such as 12.50 align. */
   minDecimals: number;
 };
@@ -24,6 +26,7 @@ function summarizeNumbers(entries: readonly Entry[], propertyId: string): Number
   const scale = 10 ** decimals;
   return {
     total: sum(numbers.map((value) => Math.round(value * scale))) / scale,
+    maxMagnitude: Math.round(sum(numbers.map(Math.abs))),
     minDecimals: Math.min(decimals, 2),
   };
 }

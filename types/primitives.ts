@@ -34,11 +34,13 @@ export const InstantSchema = v.pipe(v.number(), v.safeInteger());
 
 export const IdSchema = v.pipe(v.string(), v.regex(/^[\w-]+$/));
 
+export const isNameTooLong = (name: string) => [...name.trim()].length > LIMITS.nameLength;
+
 export const NameSchema = v.pipe(
   v.string(),
   v.trim(),
   v.nonEmpty('problems.nameEmpty'),
-  v.check((name) => [...name].length <= LIMITS.nameLength, 'problems.nameLong'),
+  v.check((name) => !isNameTooLong(name), 'problems.nameLong'),
 );
 
 export const LongTextSchema = v.pipe(

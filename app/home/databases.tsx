@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AdBanner } from '@/components/AdBanner';
 import { confirmDatabaseDeletion } from '@/components/database/confirm-database-deletion';
 import { DatabaseRow } from '@/components/database/DatabaseRow';
 import { DatabaseSheet } from '@/components/database/DatabaseSheet';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { type RowMenu, SortableList } from '@/components/ui/drag/SortableList';
 import { SortHandle } from '@/components/ui/drag/SortHandle';
@@ -97,6 +99,13 @@ export function DatabasesScreen() {
         getMenu={getMenu}
         onMove={moveDatabase}
         contentContainerStyle={padding}
+        ListHeaderComponent={
+          isRunning ? (
+            <View style={layout.spacedRow}>
+              <Banner message={t('csv.reading')} />
+            </View>
+          ) : undefined
+        }
         ListEmptyComponent={
           <EmptyState
             icon="table-chart"

@@ -61,9 +61,7 @@ export function DatabaseSheet({ database, template, onClose }: DatabaseSheetProp
       onClose={handleClose}
     >
       <form.Field name="name">
-        {(field) => (
-          <TextField label={t('common.name')} autoFocus={name === ''} {...fieldProps(field)} />
-        )}
+        {(field) => <TextField label={t('common.name')} {...fieldProps(field)} />}
       </form.Field>
       <form.Field name="icon">
         {(field) => (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { layout } from './layout';
 import { Text } from './Text';
@@ -8,11 +8,15 @@ type FigureRowProps = { label: string; value: ReactNode };
 
 export function FigureRow({ label, value }: FigureRowProps) {
   return (
-    <View accessible style={layout.row}>
-      <Text variant="small" color="muted" style={layout.fill}>
+    <View accessible style={[layout.wrap, styles.row]}>
+      <Text variant="small" color="muted">
         {label}
       </Text>
-      {typeof value === 'string' ? <Text variant="strong">{value}</Text> : value}
+      {typeof value === 'string' ? <Text variant="strong">{value}</Text> : <View>{value}</View>}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'center', justifyContent: 'space-between', rowGap: 0 },
+});

@@ -133,3 +133,19 @@ test('dragging a card moves it to the next column', async ({ app, page }) => {
   await dragTo(page, page.getByTestId('board-card').first().getByTestId('drag-handle'), { x: 300 });
   await expect(targetColumn.getByRole('heading')).toHaveText(`Trial${cardCount + 1}`);
 });
+
+test('a block added from the menu receives the caret', async ({ app, page }) => {
+  await openBlankPage(app, page);
+  await app.press('Add block');
+  await app.commit('Quote');
+  await expect(app.field('Quote')).toBeFocused();
+});
+
+test('a long table scrolls to an entry that was just added', async ({ app, page }) => {
+  await app.open('/databases', { sample: 'typical' });
+  await app.press(/^Expenses/);
+  await app.press('Add entry');
+  await app.fill('Title', 'Umbrella');
+  await app.press('Back');
+  await expect(page.getByTestId('entry-row').getByText('Umbrella')).toBeInViewport();
+});

@@ -7,7 +7,7 @@ import { LIMITS } from '@/constants/limits';
 import { saveTask } from '@/context/projects-store';
 import { newId } from '@/device/ids';
 import { describeProblem } from '@/i18n/problems';
-import { NameSchema } from '@/types/primitives';
+import { isNameTooLong, NameSchema } from '@/types/primitives';
 import type { Project } from '@/types/project';
 
 type NewTaskFieldProps = { project: Project };
@@ -39,7 +39,9 @@ export function NewTaskField({ project }: NewTaskFieldProps) {
       label={t('projects.newTask')}
       value={draft.text}
       error={draft.problem && describeProblem(draft.problem)}
-      onChange={(text) => setDraft({ text })}
+      onChange={(text) =>
+        setDraft({ text, problem: isNameTooLong(text) ? 'problems.nameLong' : undefined })
+      }
       onSubmit={handleSubmit}
     />
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Private } from '@/components/Private';
 import { PrivateProgress } from '@/components/PrivateProgress';
+import { FittedText } from '@/components/ui/FittedText';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
@@ -51,15 +52,21 @@ export function ItemRow({ item, currency, earnedMinor, rate, onPress }: ItemRowP
         </View>
       }
       trailing={
-        <Private variant="caption">
-          <Text variant="title" color={unitCount > 0 ? 'positive' : 'muted'} testID="item-units">
-            {format.number(unitCount)}×
-          </Text>
-        </Private>
+        <View style={styles.units}>
+          <Private variant="caption" centered>
+            <FittedText
+              variant="title"
+              color={unitCount > 0 ? 'positive' : 'muted'}
+              testID="item-units"
+            >
+              {`${format.number(unitCount)}×`}
+            </FittedText>
+          </Private>
+        </View>
       }
       onPress={onPress}
     />
   );
 }
 
-const styles = StyleSheet.create({ detail: { gap: SPACE.sm } });
+const styles = StyleSheet.create({ detail: { gap: SPACE.sm }, units: { width: '24%' } });

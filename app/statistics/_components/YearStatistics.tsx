@@ -14,7 +14,7 @@ import { Stepper } from '@/components/ui/Stepper';
 import { useMinuteClock } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useLedger } from '@/hooks/useLedger';
-import { addSign, listTimeFigures } from '@/i18n/statistics-format';
+import { formatChange, listTimeFigures } from '@/i18n/statistics-format';
 import { getYearRange, partsOf } from '@/rules/days';
 import { round } from '@/rules/fraction';
 import { getYearOverYearChange, listDayRecords, summarizeDays } from '@/rules/statistics';
@@ -62,9 +62,7 @@ export function YearStatistics() {
               value: (
                 <Private variant="title" centered>
                   <FittedText variant="title">
-                    {change === undefined
-                      ? '–'
-                      : addSign(change, format.percent(Math.abs(change), 1))}
+                    {change === undefined ? '–' : formatChange(change, format)}
                   </FittedText>
                 </Private>
               ),

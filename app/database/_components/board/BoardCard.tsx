@@ -13,6 +13,7 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { themedStyles } from '@/hooks/useTheme';
 import { formatEntryTitle, formatValue } from '@/i18n/value-format';
+import type { NumberSummary } from '@/rules/entry-aggregation';
 import { joinDetails, truncateText } from '@/rules/text';
 import type { Database, Entry } from '@/types/database';
 
@@ -21,6 +22,7 @@ import type { BoardController } from './board-controller';
 export type BoardCardProps = {
   database: Database;
   entry: Entry;
+  numberSummaries: ReadonlyMap<string, NumberSummary>;
   controller: BoardController;
   onOpenMenu: (entry: Entry) => void;
 };
@@ -30,6 +32,7 @@ const MAX_DETAIL_COUNT = 2;
 export const BoardCard = memo(function BoardCard({
   database,
   entry,
+  numberSummaries,
   controller,
   onOpenMenu,
 }: BoardCardProps) {
@@ -45,7 +48,15 @@ export const BoardCard = memo(function BoardCard({
     .filter(({ type }) => type === 'number' || type === 'date' || type === 'text')
     .slice(0, MAX_DETAIL_COUNT)
     .map((property) =>
-      truncateText(formatValue(property, entry.values[property.id], format), LIMITS.nameLength),
+      truncateText(
+        formatValue(
+          property,
+          entry.values[property.id],
+          format,
+          numberSummaries.get(property.id)?.minDecimals,
+        ),
+        LIMITS.nameLength,
+      ),
     );
 
   return (

@@ -9,7 +9,11 @@ import { layout } from '@/components/ui/layout';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { useContentPadding } from '@/components/ui/Screen';
 import { saveEntryValue } from '@/context/entry-actions';
-import { findGroupProperty, groupByStatus } from '@/rules/entry-aggregation';
+import {
+  findGroupProperty,
+  groupByStatus,
+  summarizeNumberColumns,
+} from '@/rules/entry-aggregation';
 import type { Database, Entry, PropertyOption } from '@/types/database';
 
 import { BOARD_COLUMN_GAP, BOARD_PADDING, createBoardController } from './board-controller';
@@ -31,6 +35,10 @@ export function EntryBoard({ database, entries, onOpenProperties }: EntryBoardPr
   const groups = useMemo(
     () => (property ? groupByStatus(entries, property) : []),
     [entries, property],
+  );
+  const numberSummaries = useMemo(
+    () => summarizeNumberColumns(entries, database.properties),
+    [entries, database.properties],
   );
   const {
     setScrollView,
@@ -77,6 +85,7 @@ export function EntryBoard({ database, entries, onOpenProperties }: EntryBoardPr
               key={group.option?.id ?? ''}
               database={database}
               group={group}
+              numberSummaries={numberSummaries}
               columnIndex={index}
               controller={controller}
               onOpenMenu={setMenuEntry}

@@ -1,4 +1,4 @@
-import { memo, useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { memo, useEffect, useMemo, useRef } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
@@ -8,6 +8,7 @@ import Animated, {
 
 import { useContentPadding } from '@/components/ui/Screen';
 import { RADIUS, SIZE } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
 import { themedStyles } from '@/hooks/useTheme';
 import { summarizeNumberColumns } from '@/rules/entry-aggregation';
 import { listIds } from '@/rules/lists';
@@ -15,7 +16,7 @@ import { clamp, sum } from '@/rules/numbers';
 import type { Database, Entry } from '@/types/database';
 
 import { EntryRow } from './EntryRow';
-import { COLUMN_WIDTHS, ROW_HEIGHT } from './table-layout';
+import { getColumnWidth, ROW_HEIGHT } from './table-layout';
 import { TableHeader } from './TableHeader';
 import { TotalsRow } from './TotalsRow';
 
@@ -36,10 +37,12 @@ export const EntryTable = memo(function EntryTable({
   addedEntryId,
 }: EntryTableProps) {
   const styles = useStyles();
+  const format = useFormat();
   const { paddingBottom } = useContentPadding(true);
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const { id: databaseId, properties, view } = database;
   const listRef = useRef<FlatList<Entry>>(null);
+  const revealedEntryIdRef = useRef<string>(undefined);
   const scrollX = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) =>
     scrollX.set(contentOffset.x),
@@ -52,7 +55,7 @@ export const EntryTable = memo(function EntryTable({
     const summaries = summarizeNumberColumns(entries, properties);
     const columns = properties.map((property) => ({
       property,
-      width: COLUMN_WIDTHS[property.type] * scale,
+      width: getColumnWidth(property.type, summaries.get(property.id), format) * scale,
       summary: summaries.get(property.id),
     }));
     const viewportWidth = Math.min(windowWidth, SIZE.column);
@@ -62,19 +65,19 @@ export const EntryTable = memo(function EntryTable({
       viewportWidth - columnsWidth,
     );
     return { columns, titleWidth, rowHeight, pinnedStyle, width: titleWidth + columnsWidth };
-  }, [entries, properties, windowWidth, scale, rowHeight, pinnedStyle]);
+  }, [entries, properties, format, windowWidth, scale, rowHeight, pinnedStyle]);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [view.sort, view.filters, query]);
 
-  const scrollToEntry = useEffectEvent((entryId: string) => {
-    const index = listIds(entries).indexOf(entryId);
-    if (index >= 0) listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
-  });
   useEffect(() => {
-    if (addedEntryId) scrollToEntry(addedEntryId);
-  }, [addedEntryId]);
+    if (!addedEntryId || addedEntryId === revealedEntryIdRef.current) return;
+    const index = listIds(entries).indexOf(addedEntryId);
+    if (index < 0) return;
+    revealedEntryIdRef.current = addedEntryId;
+    listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  }, [entries, addedEntryId]);
 
   return (
     <View style={styles.table}>

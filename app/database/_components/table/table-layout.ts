@@ -1,8 +1,10 @@
 import type { ViewStyle } from 'react-native';
 import type { AnimatedStyle } from 'react-native-reanimated';
 
-import { SPACE } from '@/constants/theme';
+import { widthInEms } from '@/components/ui/FittedText';
+import { SPACE, TYPE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
+import type { Format } from '@/i18n/format';
 import type { NumberSummary } from '@/rules/entry-aggregation';
 import type { Property, PropertyType } from '@/types/database';
 
@@ -19,7 +21,7 @@ export type TableLayout = {
 /** Fits two lines of a title at the default font scale. */
 export const ROW_HEIGHT = 52;
 
-export const COLUMN_WIDTHS: Record<PropertyType, number> = {
+const COLUMN_WIDTHS: Record<PropertyType, number> = {
   text: 170,
   number: 120,
   date: 124,
@@ -28,6 +30,21 @@ export const COLUMN_WIDTHS: Record<PropertyType, number> = {
   checkbox: 104,
   url: 170,
 };
+
+/** A number column widens to fit its digits. */
+export function getColumnWidth(
+  type: PropertyType,
+  summary: NumberSummary | undefined,
+  format: Format,
+): number {
+  const widestText = summary
+    ? format.formatDecimal(-summary.maxMagnitude, summary.minDecimals)
+    : '';
+  return Math.max(
+    COLUMN_WIDTHS[type],
+    Math.ceil(widthInEms(widestText) * TYPE.small.fontSize) + 2 * SPACE.md,
+  );
+}
 
 export const useTableStyles = themedStyles((colors) => ({
   row: {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { LIMITS } from '@/constants/limits';
 import { SPACE, TYPE } from '@/constants/theme';
 import { saveEntryTitle } from '@/context/entry-actions';
 import { showProblem } from '@/context/prompt-store';
 import type { EntryReference } from '@/types/database';
+import { isNameTooLong } from '@/types/primitives';
 
 import { GrowingInput } from '../GrowingInput';
 
@@ -16,7 +16,7 @@ export function TitleField({ reference, title }: TitleFieldProps) {
 
   function handleChange(text: string) {
     const singleLine = text.replace(/[\r\n]+/g, ' ');
-    if ([...singleLine].length > LIMITS.nameLength) showProblem('problems.nameLong');
+    if (isNameTooLong(singleLine)) showProblem('problems.nameLong');
     else saveEntryTitle(reference, singleLine);
   }
 

@@ -6,7 +6,6 @@ import { listTypeChoices } from '@/components/database/property-types';
 import { ListRow } from '@/components/ui/ListRow';
 import { SelectRow } from '@/components/ui/SelectRow';
 import { Text } from '@/components/ui/Text';
-import { LIMITS } from '@/constants/limits';
 import { SPACE } from '@/constants/theme';
 import { newId } from '@/device/ids';
 import { isFilledCell } from '@/formats/csv/classify-rows';
@@ -14,6 +13,7 @@ import { type ImportColumn, needsDateOrder, parseImportColumn } from '@/formats/
 import type { ColumnFormat } from '@/rules/parse-column';
 import { joinDetails, truncateText } from '@/rules/text';
 import type { PropertyType } from '@/types/database';
+import { isNameTooLong } from '@/types/primitives';
 
 import { AmbiguityField } from './AmbiguityField';
 
@@ -49,7 +49,7 @@ export function ImportColumnRow({
   const overflowCount = useMemo(
     () =>
       (isTitle
-        ? column.texts.filter((text) => [...text.trim()].length > LIMITS.nameLength)
+        ? column.texts.filter(isNameTooLong)
         : parseImportColumn(column, newId).rejectedIndexes
       ).length,
     [column, isTitle],
