@@ -9,7 +9,7 @@ import { disk } from '@/test/support/android-storage';
 import { figure, install, launchApp, openApp, pass, press, relaunch } from '@/test/support/app';
 import { createBackupStore } from '@/test/support/backup-store';
 import { seedBooks } from '@/test/support/databases';
-import { launchAt, openAt } from '@/test/support/navigation';
+import { launchAtPath, openPath } from '@/test/support/navigation';
 import { PLAIN } from '@/test/support/scenarios';
 
 let backupStore;
@@ -32,7 +32,7 @@ beforeEach(() => {
 });
 
 it('backs up once after a burst of changes', async () => {
-  await openAt('settings', { services: { backupStore } });
+  await openPath('settings', { services: { backupStore } });
   await press('Haptics', 'switch');
   await press('Haptics', 'switch');
   await pass(60_000);
@@ -54,7 +54,7 @@ it.each([
   ['refused', /refused access/],
 ])('shows the status "%s" in Settings', async (status, message) => {
   backupStore.status.mockResolvedValue(status);
-  await openAt('settings', { services: { backupStore } });
+  await openPath('settings', { services: { backupStore } });
   await pass(20_000);
   expect(screen.getByText(message)).toBeOnTheScreen();
 });
@@ -78,7 +78,7 @@ it('does not automatically overwrite the backup of another installation', async 
 
 it('overwrites the backup of another installation after confirmation', async () => {
   await seedForeignBackup();
-  await openAt('backup', { services: { backupStore } });
+  await openPath('backup', { services: { backupStore } });
   await press('Back up now');
   await press('Replace backup');
   expect(backupStore.json).not.toContain('Dune');
@@ -86,7 +86,7 @@ it('overwrites the backup of another installation after confirmation', async () 
 
 it('does not overwrite its own backup after an erase', async () => {
   await seedForeignBackup();
-  await launchAt('backup', { backupStore });
+  await launchAtPath('backup', { backupStore });
   await press('Erase all data');
   await press('Erase everything');
   await act(async () => createProfile(PLAIN));
@@ -118,7 +118,7 @@ it('does not replace an intact backup when a local document is damaged', async (
 });
 
 it('says so when the build has no automatic backup', async () => {
-  await openAt('backup');
+  await openPath('backup');
   expect(screen.getByText(/has no automatic backup/)).toBeOnTheScreen();
 });
 

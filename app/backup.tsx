@@ -21,7 +21,7 @@ export function BackupScreen() {
   const { backupStore } = useServices();
   const { runAction, isRunning } = useAsyncAction();
 
-  async function confirmAndErase() {
+  async function handleErase() {
     const isConfirmed = await confirm({
       title: t('backup.eraseTitle'),
       message: t('backup.eraseMessage'),
@@ -69,7 +69,7 @@ export function BackupScreen() {
           tone="danger"
           titleColor="danger"
           title={t('backup.erase')}
-          onPress={confirmAndErase}
+          onPress={handleErase}
         />
       </Group>
     </Screen>

@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { install, pass, press, type } from '@/test/support/app';
 import { seedBooks } from '@/test/support/databases';
-import { launchAt, openAt } from '@/test/support/navigation';
+import { launchAtPath, openPath } from '@/test/support/navigation';
 
 const listTitles = () =>
   screen
@@ -12,7 +12,7 @@ const listTitles = () =>
 async function openBooks() {
   await install();
   const { path } = await seedBooks();
-  await launchAt(path);
+  await launchAtPath(path);
   return path;
 }
 
@@ -29,7 +29,7 @@ async function editProperty(name) {
 }
 
 it('creates a database from a template', async () => {
-  await openAt('databases');
+  await openPath('databases');
   await press('New database');
   await press(/Reading list/);
   await press('Save');
@@ -42,7 +42,7 @@ it('remembers the sort order after a restart', async () => {
   const path = await openBooks();
   await press('Sort by Price');
   screen.unmount();
-  await launchAt(path);
+  await launchAtPath(path);
   expect(listTitles()).toEqual(['Émile', 'Dune', 'Beloved']);
 });
 
@@ -108,6 +108,6 @@ it('changes the type when every value converts', async () => {
 });
 
 it('shows a way back for an unknown database id', async () => {
-  await openAt('databases/constructor');
+  await openPath('databases/constructor');
   expect(screen.getByText(/This no longer exists/)).toBeOnTheScreen();
 });

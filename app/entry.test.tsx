@@ -5,7 +5,7 @@ import { LIMITS } from '@/constants/limits';
 import { disk } from '@/test/support/android-storage';
 import { install, pass, press, setAppState, type } from '@/test/support/app';
 import { seedBooks } from '@/test/support/databases';
-import { launchAt } from '@/test/support/navigation';
+import { launchAtPath } from '@/test/support/navigation';
 
 import * as BlockInputModule from './entry/_components/editor/BlockInput';
 
@@ -26,13 +26,13 @@ let books;
 async function openEntry(blocks = BLOCKS) {
   await install();
   books = await seedBooks(blocks);
-  await launchAt(books.path);
+  await launchAtPath(books.path);
   await press(/Dune/);
 }
 
 async function restartAtEntry() {
   screen.unmount();
-  await launchAt(books.entryPath);
+  await launchAtPath(books.entryPath);
 }
 
 afterEach(() => BlockInputModule.BlockInput.mockRestore?.());

@@ -43,7 +43,7 @@ function EntryContent({ database, entryId }: { database: Database; entryId: stri
   if (!entry) return <NotFoundScreen />;
   const title = formatEntryTitle(entry);
 
-  function deleteWithUndo() {
+  function handleDelete() {
     goBack();
     showUndoToast(title, deleteEntry(reference));
   }
@@ -57,7 +57,7 @@ function EntryContent({ database, entryId }: { database: Database; entryId: stri
           <IconButton
             icon="delete-outline"
             label={t('databases.deleteEntry')}
-            onPress={deleteWithUndo}
+            onPress={handleDelete}
           />
         }
         isFixed

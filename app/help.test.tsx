@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { press, type } from '@/test/support/app';
-import { openAt } from '@/test/support/navigation';
+import { openPath } from '@/test/support/navigation';
 
 it('links an answer to its screen', async () => {
-  await openAt('help');
+  await openPath('help');
   await type('Search Help', 'overtme');
   await press(/How do I log overtime/);
   await press('Take me there');
@@ -12,7 +12,7 @@ it('links an answer to its screen', async () => {
 });
 
 it('shows an empty state when nothing matches', async () => {
-  await openAt('help');
+  await openPath('help');
   await type('Search Help', 'xqzzyw');
   expect(screen.getByText('Nothing found')).toBeOnTheScreen();
 });

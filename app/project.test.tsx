@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { install, pass, press, type } from '@/test/support/app';
 import { seedBooks } from '@/test/support/databases';
-import { launchAt, pickDateTime } from '@/test/support/navigation';
+import { launchAtPath, pickDateTime } from '@/test/support/navigation';
 
 async function createProjectWithTasks(...titles) {
   await install();
   await seedBooks();
-  await launchAt('projects');
+  await launchAtPath('projects');
   await press('New project');
   await type('Name', 'Move house');
   await press('Save');

@@ -42,7 +42,7 @@ function ProjectContent({ project }: { project: Project }) {
   const deleteTaskWithUndo = (task: Task) =>
     showUndoToast(task.title, deleteTask(project.id, task));
 
-  async function confirmAndDelete() {
+  async function handleDelete() {
     if (
       !(await confirmDeletion(
         t('common.deleteTitle', { name: project.name }),
@@ -105,7 +105,7 @@ function ProjectContent({ project }: { project: Project }) {
       {isEditing && (
         <ProjectSheet
           project={project}
-          onDelete={confirmAndDelete}
+          onDelete={handleDelete}
           onClose={() => setIsEditing(false)}
         />
       )}

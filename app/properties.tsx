@@ -42,7 +42,7 @@ function PropertyList({ database }: { database: Database }) {
     else setEditor({});
   }
 
-  async function confirmAndDelete({ id, name }: Property) {
+  async function handleDelete({ id, name }: Property) {
     if (
       await confirmDeletion(t('common.deleteTitle', { name }), t('databases.deletePropertyMessage'))
     )
@@ -76,7 +76,7 @@ function PropertyList({ database }: { database: Database }) {
         title: property.name,
         items: [
           createEditItem(() => setEditor({ property })),
-          createDeleteItem(() => confirmAndDelete(property)),
+          createDeleteItem(() => handleDelete(property)),
         ],
       }
     );
@@ -107,7 +107,7 @@ function PropertyList({ database }: { database: Database }) {
         <PropertySheet
           database={database}
           property={editor.property}
-          onDelete={confirmAndDelete}
+          onDelete={handleDelete}
           onClose={() => setEditor(undefined)}
         />
       )}

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { press, type } from '@/test/support/app';
-import { openAt } from '@/test/support/navigation';
+import { openPath } from '@/test/support/navigation';
 
 async function addItem(name, price) {
-  await openAt('purchasing-power');
+  await openPath('purchasing-power');
   await press('Add item');
   await type('Name', name);
   await type('Price', price);

@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { daysOffStore } from '@/context/days-off-store';
 import { figure, press, relaunch, type } from '@/test/support/app';
-import { openAt, pickDateTime } from '@/test/support/navigation';
+import { openPath, pickDateTime } from '@/test/support/navigation';
 import { PLAIN } from '@/test/support/scenarios';
 
 async function setManualTime(duration) {
-  await openAt('schedule');
+  await openPath('schedule');
   await press(/March 9, 2027/);
   await type('Time worked', duration);
   await press('Save');
@@ -26,7 +26,7 @@ it('returns to the automatic log when manual time is cleared', async () => {
 });
 
 it('does not reprice finished days when the week changes', async () => {
-  await openAt('schedule', { now: '2027-03-10T18:00:00' });
+  await openPath('schedule', { now: '2027-03-10T18:00:00' });
   await press(/Working week/);
   await press('Friday', 'checkbox');
   await press('Save');
@@ -36,14 +36,14 @@ it('does not reprice finished days when the week changes', async () => {
 });
 
 it('previews the hourly rate of an unsaved vacation', async () => {
-  await openAt('schedule');
+  await openPath('schedule');
   await press('Add vacation');
   await pickDateTime('Last day', '2027-03-24T12:00');
   expect(figure('vacation-rate')).toBe('$30.00');
 });
 
 it('moves the untouched end of a new vacation with its start', async () => {
-  await openAt('schedule');
+  await openPath('schedule');
   await press('Add vacation');
   await pickDateTime('First day', '2027-08-02T12:00');
   await press('Save');
@@ -51,7 +51,7 @@ it('moves the untouched end of a new vacation with its start', async () => {
 });
 
 it('rejects a second holiday on the same date', async () => {
-  await openAt('schedule', { scenario: { ...PLAIN, holidays: ['2027-03-10'] } });
+  await openPath('schedule', { scenario: { ...PLAIN, holidays: ['2027-03-10'] } });
   await press('Add holiday');
   await type('Name', 'Founders’ Day');
   await press('Save');
@@ -59,7 +59,7 @@ it('rejects a second holiday on the same date', async () => {
 });
 
 it('imports another year of public holidays after New Year', async () => {
-  await openAt('schedule');
+  await openPath('schedule');
   await press(/Public holidays/);
   await press('Save');
   jest.setSystemTime(new Date('2028-01-03T10:00'));

@@ -16,11 +16,11 @@ import { getImagePageName } from './page-images';
 import { showToast } from './prompt-store';
 import { readAllRecordTexts } from './storage/bulk';
 import { useSaveStatus } from './storage/save-queue';
-import { loadOrReset } from './storage/saved-store';
+import { loadOrResetStore } from './storage/saved-store';
 import { createTaskQueue } from './task-queue';
 
 async function getInstallId(): Promise<string> {
-  const { installId = newId() } = await loadOrReset(backupStatusStore);
+  const { installId = newId() } = await loadOrResetStore(backupStatusStore);
   await updateBackupStatus({ installId });
   return installId;
 }
@@ -39,7 +39,7 @@ async function createBackup() {
 
 /** Whether `backupStore` is empty, or holds a backup that this installation made or restored. */
 async function canOverwrite(backupStore: BackupStore): Promise<boolean> {
-  const { installId, restoredCreatedAt } = await loadOrReset(backupStatusStore);
+  const { installId, restoredCreatedAt } = await loadOrResetStore(backupStatusStore);
   try {
     const json = await backupStore.download();
     if (json === null) return true;

@@ -4,7 +4,7 @@ import { shallow } from 'zustand/shallow';
 import { BACKUP_STATUS_KIND, type BackupStatus } from '@/types/backup';
 
 import { flushSaves } from './storage/save-queue';
-import { getDocumentStore, loadOrReset } from './storage/saved-store';
+import { getDocumentStore, loadOrResetStore } from './storage/saved-store';
 
 const INITIAL_STATUS: BackupStatus = { hasChanges: true };
 
@@ -17,7 +17,7 @@ export function openRestore(): void {
 }
 
 export async function updateBackupStatus(changes: Partial<BackupStatus>): Promise<void> {
-  await loadOrReset(backupStatusStore);
+  await loadOrResetStore(backupStatusStore);
   backupStatusStore.update((status) =>
     shallow(status, { ...status, ...changes }) ? status : { ...status, ...changes },
   );
@@ -25,7 +25,7 @@ export async function updateBackupStatus(changes: Partial<BackupStatus>): Promis
 
 /** Drops ownership of the stored backup, so that it is not overwritten without confirmation. */
 export async function resetBackupStatus(): Promise<void> {
-  await loadOrReset(backupStatusStore);
+  await loadOrResetStore(backupStatusStore);
   backupStatusStore.update(() => INITIAL_STATUS);
   await flushSaves();
 }

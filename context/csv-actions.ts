@@ -60,12 +60,12 @@ export async function importCsv(
     onProgress(progress / 2),
   );
   const databaseId = newId();
-  const yieldIfDue = createTimeSlicer();
+  const yieldToEventLoop = createTimeSlicer();
   await getEntriesStore(databaseId).load();
 
   for (let start = 0; start < rows.length; start += SAVE_BATCH_SIZE) {
     onProgress((1 + start / rows.length) / 2);
-    await yieldIfDue();
+    await yieldToEventLoop();
     addEntries(
       databaseId,
       rows.slice(start, start + SAVE_BATCH_SIZE).map((row) => queueRow(databaseId, row)),

@@ -111,7 +111,7 @@ export function createPageEditor(pageStore: SavedStore<Block[]>) {
       editBlock(id, (blocks, block) => changeBlockText(blocks, block, text, newId), true),
     splitBlock: (id: string, selection: TextSelection) =>
       editBlock(id, (blocks, block) => splitBlock(blocks, block, selection, newId)),
-    mergeBackward: (id: string) => editBlock(id, mergeBlockBackward),
+    mergeBlock: (id: string) => editBlock(id, mergeBlockBackward),
     convertBlock: (id: string, type: TextBlockType) =>
       editBlock(id, (blocks, block) => convertBlock(blocks, block, type, newId)),
     toggleChecked: (id: string) =>

@@ -1,10 +1,10 @@
 import { PREMIUM_KIND } from '@/types/premium';
 
-import { getDocumentStore, loadOrReset } from './storage/saved-store';
+import { getDocumentStore, loadOrResetStore } from './storage/saved-store';
 
 export const premiumStore = getDocumentStore(PREMIUM_KIND, false);
 
 export async function grantPremium(): Promise<void> {
-  await loadOrReset(premiumStore);
+  await loadOrResetStore(premiumStore);
   premiumStore.update(() => true);
 }

@@ -13,7 +13,7 @@ import { deleteOrphanedData } from './orphan-cleanup';
 import { grantPremium, premiumStore } from './premium-store';
 import { eraseAllData, loadBackupFromFile, restoreBackup } from './restore-actions';
 import { readAllRecordTexts } from './storage/bulk';
-import { loadOrReset } from './storage/saved-store';
+import { loadOrResetStore } from './storage/saved-store';
 
 const captureState = async () => ({
   texts: await readAllRecordTexts(),
@@ -62,7 +62,7 @@ it('keeps premium through a restore', async () => {
   await grantPremium();
   await restoreBackup(backup);
   await restart();
-  expect(await loadOrReset(premiumStore)).toBe(true);
+  expect(await loadOrResetStore(premiumStore)).toBe(true);
 });
 
 it('erases everything except premium', async () => {

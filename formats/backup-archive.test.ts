@@ -11,7 +11,7 @@ const FIXTURE = new Uint8Array(readFileSync('test/fixtures/backup-v1.zip'));
 
 const zipFile = (path, content) =>
   new JSZip().file(path, content).generateAsync({ type: 'uint8array', compression: 'DEFLATE' });
-const repackWith = async (changes) =>
+const repackFixture = async (changes) =>
   packArchive({ ...(await unpackArchive(FIXTURE)), ...changes });
 const flipImageByte = () => FIXTURE.with(Buffer.from(FIXTURE).indexOf('JFIF'), 0);
 
@@ -27,7 +27,7 @@ it.each(['', 'x'])(
   'keeps emoji that span a compression chunk boundary (prefix "%s")',
   async (prefix) => {
     const documents = { text: prefix + '🌊'.repeat(20_000) };
-    const unpacked = await unpackArchive(await repackWith({ documents }));
+    const unpacked = await unpackArchive(await repackFixture({ documents }));
     expect(unpacked.documents.text === documents.text).toBe(true);
   },
 );
@@ -40,17 +40,21 @@ it.each([
   ['a corrupted image', flipImageByte, 'damaged'],
   [
     'an invalid document',
-    () => repackWith({ documents: { profile: { v: 1, data: {} } } }),
+    () => repackFixture({ documents: { profile: { v: 1, data: {} } } }),
     'damaged',
   ],
   [
     'a premium document',
-    () => repackWith({ documents: { premium: { v: 1, data: true } } }),
+    () => repackFixture({ documents: { premium: { v: 1, data: true } } }),
     'damaged',
   ],
-  ['an image in a subdirectory', () => repackWith({ images: { 'a/b.jpg': 'AAAA' } }), 'damaged'],
-  ['a newer container', () => repackWith({ version: 2 }), 'newer'],
-  ['a newer document', () => repackWith({ documents: { profile: { v: 2, data: {} } } }), 'newer'],
+  ['an image in a subdirectory', () => repackFixture({ images: { 'a/b.jpg': 'AAAA' } }), 'damaged'],
+  ['a newer container', () => repackFixture({ version: 2 }), 'newer'],
+  [
+    'a newer document',
+    () => repackFixture({ documents: { profile: { v: 2, data: {} } } }),
+    'newer',
+  ],
 ])('rejects %s', async (_, createBytes, reason) => {
   await expect(unpackArchive(await createBytes()).then(validateBackup)).rejects.toMatchObject({
     problem: `backup.problems.${reason}`,

@@ -18,10 +18,10 @@ const loadZipLibrary = async () => (await import('jszip')).default;
 
 /** JSZip schedules with microtasks on React Native, so it must be paused to let the UI run. */
 function collectStream<Output>(stream: JSZip.JSZipStreamHelper<Output>): Promise<Output> {
-  const yieldIfDue = createTimeSlicer();
+  const yieldToEventLoop = createTimeSlicer();
   return stream.accumulate(() => {
     stream.pause();
-    void yieldIfDue().then(() => stream.resume());
+    void yieldToEventLoop().then(() => stream.resume());
   });
 }
 

@@ -48,10 +48,10 @@ export async function buildBackup(
     ...fields,
     documents: {},
   };
-  const yieldIfDue = createTimeSlicer();
+  const yieldToEventLoop = createTimeSlicer();
   let omittedCount = 0;
   for (const [name, text] of texts) {
-    await yieldIfDue();
+    await yieldToEventLoop();
     try {
       decodeNamedDocument(name, text);
       backup.documents[name] = JSON.parse(text);
@@ -83,9 +83,9 @@ export async function validateBackup({
   documents,
 }: Backup): Promise<ValidatedBackup> {
   const validated: ValidatedBackup = { createdAt, images, documents: [] };
-  const yieldIfDue = createTimeSlicer();
+  const yieldToEventLoop = createTimeSlicer();
   for (const [name, envelope] of Object.entries(documents)) {
-    await yieldIfDue();
+    await yieldToEventLoop();
     try {
       validated.documents.push(decodeNamedDocument(name, JSON.stringify(envelope)));
     } catch (error) {

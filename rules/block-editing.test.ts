@@ -8,7 +8,7 @@ const createBlock = (type, content, id = 'current') => ({ id, type, content });
 const summarizeBlocks = ({ blocks }) => blocks.map(({ type, content }) => `${type}:${content}`);
 
 const changeText = (block, text) => changeBlockText([block], block, text, createIdGenerator());
-const splitAt = (block, offset) =>
+const splitAtOffset = (block, offset) =>
   splitBlock([block], block, { start: offset, end: offset }, createIdGenerator());
 
 it.each([
@@ -59,7 +59,7 @@ it.each([
   ['inserts above at offset 0', createBlock('h1', 'ab'), 0, ['text:', 'h1:ab']],
   ['ends a list on an empty item', createBlock('bullet', ''), 0, ['text:']],
 ])('Return %s', (_, block, offset, expected) => {
-  expect(summarizeBlocks(splitAt(block, offset))).toEqual(expected);
+  expect(summarizeBlocks(splitAtOffset(block, offset))).toEqual(expected);
 });
 
 it('Backspace converts a list item to text before merging it', () => {
@@ -76,7 +76,7 @@ it('Backspace reverts Return at any offset', () => {
   fc.assert(
     fc.property(fc.string(), fc.string(), (before, after) => {
       const block = createBlock('text', before + after);
-      const { blocks } = splitAt(block, before.length);
+      const { blocks } = splitAtOffset(block, before.length);
       expect(mergeBlockBackward(blocks, blocks[1])).toEqual({
         blocks: [block],
         caret: { blockId: block.id, offset: before.length },

@@ -52,7 +52,7 @@ export function findGroupProperty({ properties, view }: Database): Property | un
 }
 
 /** Returns one group per option, preceded by the entries without a status if there are any. */
-export function groupByStatus(entries: readonly Entry[], property: Property): StatusGroup[] {
+export function groupEntriesByStatus(entries: readonly Entry[], property: Property): StatusGroup[] {
   const entriesByOption = groupItems(
     entries,
     ({ values }) => getSelectedOptions(property, values[property.id])[0],

@@ -80,7 +80,7 @@ export function summarizeWeekdays(
   }));
 }
 
-function moveToYear(day: Day, year: number): Day {
+function replaceYear(day: Day, year: number): Day {
   const { month, date } = partsOf(day);
   return dayOf(year, month, Math.min(date, daysInMonth(year, month)));
 }
@@ -94,11 +94,11 @@ export function getYearOverYearChange(
   const { trackingStart } = ledger.plan;
   const previous = getYearRange(year - 1);
   const previousFrom = trackingStart > previous.from ? trackingStart : previous.from;
-  const oneYearAgo = { ...now, day: moveToYear(now.day, partsOf(now.day).year - 1) };
+  const oneYearAgo = { ...now, day: replaceYear(now.day, partsOf(now.day).year - 1) };
   const previousMinor = round(ledger.earned(previousFrom, previous.to, oneYearAgo));
   if (previousMinor === 0) return undefined;
   return (
-    round(ledger.earned(moveToYear(previousFrom, year), getYearRange(year).to, now)) /
+    round(ledger.earned(replaceYear(previousFrom, year), getYearRange(year).to, now)) /
       previousMinor -
     1
   );

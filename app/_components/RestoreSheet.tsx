@@ -35,7 +35,7 @@ export function RestoreSheet({ onClose }: RestoreSheetProps) {
     return runAction(async () => setBackup(await loadBackup()), fallbackProblem, setErrorMessage);
   }
 
-  async function restoreAndClose(selected: ValidatedBackup) {
+  async function applyBackup(selected: ValidatedBackup) {
     await restoreBackup(selected);
     sheet.close(() => showToast(i18n.t('backup.restored')));
   }
@@ -45,7 +45,7 @@ export function RestoreSheet({ onClose }: RestoreSheetProps) {
       label={t('backup.confirmRestore')}
       busy={isRunning}
       onPress={() =>
-        runAction(() => restoreAndClose(backup), 'backup.problems.restoreFailed', setErrorMessage)
+        runAction(() => applyBackup(backup), 'backup.problems.restoreFailed', setErrorMessage)
       }
     />
   );

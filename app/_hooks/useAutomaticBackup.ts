@@ -6,7 +6,7 @@ import { useLifecycle } from '@/context/lifecycle-store';
 import { profileStore } from '@/context/profile-store';
 import { useServices } from '@/context/ServicesContext';
 import { useSaveStatus } from '@/context/storage/save-queue';
-import { loadOrReset, useSaved } from '@/context/storage/saved-store';
+import { loadOrResetStore, useSaved } from '@/context/storage/saved-store';
 
 const IDLE_DELAY_MS = 15_000;
 const RETRY_DELAY_MS = 4000;
@@ -20,17 +20,17 @@ export function useAutomaticBackup(): void {
   useEffect(() => {
     if (!backupStore || !hasProfile) return;
 
-    const backUpIfDue = async () => {
-      const { hasChanges, failure } = await loadOrReset(backupStatusStore);
+    const runDueBackup = async () => {
+      const { hasChanges, failure } = await loadOrResetStore(backupStatusStore);
       if (isActive && (hasChanges || failure)) await runBackup(backupStore);
     };
 
-    let timer = setTimeout(backUpIfDue, RETRY_DELAY_MS);
+    let timer = setTimeout(runDueBackup, RETRY_DELAY_MS);
     const unsubscribe = useSaveStatus.subscribe(({ revision }, previous) => {
       if (revision === previous.revision) return;
       void updateBackupStatus({ hasChanges: true });
       clearTimeout(timer);
-      timer = setTimeout(backUpIfDue, IDLE_DELAY_MS);
+      timer = setTimeout(runDueBackup, IDLE_DELAY_MS);
     });
     return () => {
       clearTimeout(timer);

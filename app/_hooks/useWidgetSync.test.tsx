@@ -9,25 +9,25 @@ import { openApp, pass, press, setAppState } from '@/test/support/app';
 const { updateTimeline } = createWidget('EarningsWidget');
 const getCurrentPanel = () => updateTimeline.mock.lastCall[0][0].props.panels[0];
 
-async function openAndPublish(options) {
+async function openAppAndPublish(options) {
   await openApp(options);
   await pass(100);
 }
 
 it('invites set-up before onboarding', async () => {
-  await openAndPublish({ scenario: null });
+  await openAppAndPublish({ scenario: null });
   expect(getCurrentPanel().detail).toBe('Open Paytide to set up your salary.');
 });
 
 it('does not publish on a tick', async () => {
-  await openAndPublish();
+  await openAppAndPublish();
   updateTimeline.mockClear();
   await pass(120_000);
   expect(updateTimeline).not.toHaveBeenCalled();
 });
 
 it('republishes on foreground', async () => {
-  await openAndPublish();
+  await openAppAndPublish();
   await setAppState('background');
   jest.setSystemTime(new Date('2027-03-10T11:00'));
   await setAppState('active');
@@ -36,7 +36,7 @@ it('republishes on foreground', async () => {
 });
 
 it('stays masked when republished during a five-second reveal', async () => {
-  await openAndPublish();
+  await openAppAndPublish();
   await act(async () => setBlurDefault(true));
   await press('Show amounts');
   await act(async () => setManualMinutes('2027-03-09', 60));

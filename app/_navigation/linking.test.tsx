@@ -5,7 +5,7 @@ import { addEventListener } from 'expo-linking';
 import { FAQ_GROUPS } from '@/constants/help-topics';
 import { createProfile } from '@/context/profile-store';
 import { pass } from '@/test/support/app';
-import { openAt } from '@/test/support/navigation';
+import { openPath } from '@/test/support/navigation';
 import { PLAIN } from '@/test/support/scenarios';
 
 import { linking } from './linking';
@@ -32,24 +32,24 @@ async function receiveLink(path) {
 }
 
 it.each(HEADINGS)('opens paytide://%s on a cold start', async (path, name) => {
-  await openAt(path);
+  await openPath(path);
   expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
 });
 
 it.each(HEADINGS)('opens paytide://%s from another screen', async (path, name) => {
-  await openAt('about');
+  await openPath('about');
   await receiveLink(path);
   expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
 });
 
 it('returns to the existing tabs instead of stacking a second set', async () => {
-  await openAt('about');
+  await openPath('about');
   await receiveLink('payday');
   expect(screen.getAllByTestId('tab-live', { includeHiddenElements: true })).toHaveLength(1);
 });
 
 it('defers a link until onboarding is complete', async () => {
-  await openAt('payday', { scenario: null });
+  await openPath('payday', { scenario: null });
   await act(async () => createProfile(PLAIN));
   await pass();
   expect(screen.getByTestId('payday-date')).toBeOnTheScreen();

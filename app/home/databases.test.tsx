@@ -6,10 +6,10 @@ import { disk } from '@/test/support/android-storage';
 import { install, press, relaunch } from '@/test/support/app';
 import { seedBooks } from '@/test/support/databases';
 import { stubPickedFile } from '@/test/support/file-picker';
-import { launchAt, openAt } from '@/test/support/navigation';
+import { launchAtPath, openPath } from '@/test/support/navigation';
 
 async function openPreview(content) {
-  await openAt('databases');
+  await openPath('databases');
   stubPickedFile('Trips 0123456789abcdef0123456789abcdef_all.csv', content);
   await press('Import CSV');
 }
@@ -53,7 +53,7 @@ it('keeps the order of databases after a restart', async () => {
   await install();
   await seedBooks();
   createDatabase({ name: 'Films', icon: '🎬', properties: [] });
-  await launchAt('databases');
+  await launchAtPath('databases');
   await press('Move or edit: Films');
   await press('Move up');
   await relaunch();

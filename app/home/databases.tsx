@@ -47,7 +47,7 @@ export function DatabasesScreen() {
     else setIsChoosingTemplate(true);
   }
 
-  async function confirmAndDelete(database: Database) {
+  async function handleDelete(database: Database) {
     if (await confirmDatabaseDeletion(database)) await deleteDatabase(database.id);
   }
 
@@ -71,7 +71,7 @@ export function DatabasesScreen() {
         title: database.name,
         items: [
           { icon: 'edit', title: t('databases.rename'), onPress: () => setEditor({ database }) },
-          createDeleteItem(() => confirmAndDelete(database)),
+          createDeleteItem(() => handleDelete(database)),
         ],
       }
     );

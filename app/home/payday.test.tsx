@@ -5,13 +5,13 @@ import { changeSettings } from '@/context/settings-store';
 import { useDevSettings } from '@/dev/dev-settings';
 import { memoryNotifier, tapNotification, useNotifierState } from '@/dev/stand-ins/notifier';
 import { pass, press, setAppState } from '@/test/support/app';
-import { openAt, pickDateTime } from '@/test/support/navigation';
+import { openPath, pickDateTime } from '@/test/support/navigation';
 
 const services = { notifier: memoryNotifier };
 const getScheduled = () => useNotifierState.getState().scheduled;
 
 async function enableReminder() {
-  await openAt('payday', { services });
+  await openPath('payday', { services });
   await press('3 days before', 'switch');
 }
 
@@ -21,24 +21,24 @@ beforeEach(async () => {
 });
 
 it('explains a payday that moved off a weekend', async () => {
-  await openAt('payday', { now: '2027-02-10T10:00:00' });
+  await openPath('payday', { now: '2027-02-10T10:00:00' });
   expect(screen.getByText('Moved from Sun, Feb 28 (weekend)')).toBeOnTheScreen();
 });
 
 it('celebrates on payday and names the next one', async () => {
-  await openAt('payday', { now: '2027-03-31T15:00:00' });
+  await openPath('payday', { now: '2027-03-31T15:00:00' });
   expect(screen.getByText('It’s payday!')).toBeOnTheScreen();
   expect(screen.getByTestId('payday-date')).toHaveTextContent('Friday, April 30, 2027');
 });
 
 it('masks the expected pay in blur mode', async () => {
-  await openAt('payday');
+  await openPath('payday');
   await press('Hide amounts');
   expect(screen.queryByText(/\$/)).toBeNull();
 });
 
 it('does not request permission before a reminder is enabled', async () => {
-  await openAt('payday', { services });
+  await openPath('payday', { services });
   expect(useDevSettings.getState().permission).toBe('undetermined');
 });
 
@@ -83,7 +83,7 @@ it('links to the system settings when permission is denied', async () => {
 });
 
 it('opens Payday when a reminder is tapped', async () => {
-  await openAt('schedule', { services });
+  await openPath('schedule', { services });
   await act(async () => tapNotification('id'));
   await pass();
   expect(screen.getByTestId('payday-date')).toBeOnTheScreen();

@@ -32,9 +32,9 @@ export async function readDocuments<Data>(
 ): Promise<Map<string, Data>> {
   const texts = await readStoredTexts(kind, selection);
   const documents = new Map<string, Data>();
-  const yieldIfDue = createTimeSlicer();
+  const yieldToEventLoop = createTimeSlicer();
   for (const [name, text] of texts) {
-    await yieldIfDue();
+    await yieldToEventLoop();
     documents.set(name, decodeDocument(kind, text));
   }
   return documents;

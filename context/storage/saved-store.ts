@@ -151,7 +151,7 @@ export function useSaved<Data>(store: SavedStore<Data>, select = (data: Data): u
 }
 
 /** Loads a store whose data can be recreated, quarantining its document if it is unreadable. */
-export async function loadOrReset<Data>(store: SavedStore<Data>): Promise<Data> {
+export async function loadOrResetStore<Data>(store: SavedStore<Data>): Promise<Data> {
   if (!(await store.load())) await store.setAside();
   return store.getState().data;
 }

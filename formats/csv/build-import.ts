@@ -59,11 +59,11 @@ export async function buildImport(
 ): Promise<ImportedTable> {
   const rows = (columns[titleIndex]?.texts ?? []).map((text) => createRow(text, createId));
   const properties: Property[] = [];
-  const yieldIfDue = createTimeSlicer();
+  const yieldToEventLoop = createTimeSlicer();
 
   for (const column of columns.toSpliced(titleIndex, 1)) {
     onProgress?.((properties.length + 1) / columns.length);
-    await yieldIfDue();
+    await yieldToEventLoop();
     const { options, values, rejectedIndexes } = parseImportColumn(column, createId);
     const id = createId();
     properties.push({ id, name: getPropertyName(column), type: column.format.type, options });

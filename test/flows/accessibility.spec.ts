@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 
 import { expect, test } from './app';
-import { TOURS, visitScreens } from './screen-tour';
+import { ROUTE_GROUPS, visitScreens } from './screen-routes';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
@@ -55,8 +55,8 @@ for (const configuration of CONFIGURATIONS) {
   test.describe(`${locale}, ${colorScheme}, ${viewport.width} px`, () => {
     test.use(configuration);
 
-    for (const { name: tourName, data, routes } of TOURS) {
-      test(`${tourName} meet WCAG 2.2 AA and fit their text`, async ({ app, page }) => {
+    for (const { name: groupName, data, routes } of ROUTE_GROUPS) {
+      test(`${groupName} meet WCAG 2.2 AA and fit their text`, async ({ app, page }) => {
         test.setTimeout(600_000);
         const problems = [];
         await app.open('/live', data);

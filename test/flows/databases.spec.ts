@@ -3,7 +3,7 @@ import { createRange } from '@/rules/numbers';
 import { expect, test } from './app';
 import {
   chooseFile,
-  dragTo,
+  dragHandle,
   getImageWidth,
   listBlockContents,
   openFirstEntry,
@@ -56,7 +56,7 @@ test('acceptance 9: a database, its status and an entry’s blocks persist in or
   }
   await app.press('Passport', 'checkbox');
   await chooseFile(page, () => app.press('Add image'), 'assets/icon.png');
-  await dragTo(page, getBlockHandle(page, 'image'), {
+  await dragHandle(page, getBlockHandle(page, 'image'), {
     y: (await page.getByTestId('block-todo').boundingBox()).y + 20,
   });
 
@@ -116,7 +116,7 @@ test('the caret follows a paste of 300 lines', async ({ app, page }) => {
 test('dragging a block to the edge scrolls a long page', async ({ app, page }) => {
   await app.open('/databases', { sample: 'large' });
   await openFirstEntry(page);
-  await dragTo(page, getBlockHandle(page, 'h1'), { y: 780 }, () =>
+  await dragHandle(page, getBlockHandle(page, 'h1'), { y: 780 }, () =>
     expect(app.field('Items')).not.toBeInViewport(),
   );
   expect((await listBlockContents(page)).slice(0, 9)).not.toContain('Monthly review');
@@ -130,7 +130,9 @@ test('dragging a card moves it to the next column', async ({ app, page }) => {
   const cardCount = Number(
     (await targetColumn.getByRole('heading').textContent()).replace(/\D/g, ''),
   );
-  await dragTo(page, page.getByTestId('board-card').first().getByTestId('drag-handle'), { x: 300 });
+  await dragHandle(page, page.getByTestId('board-card').first().getByTestId('drag-handle'), {
+    x: 300,
+  });
   await expect(targetColumn.getByRole('heading')).toHaveText(`Trial${cardCount + 1}`);
 });
 

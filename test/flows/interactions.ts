@@ -5,7 +5,7 @@ export async function chooseFile(page, openPicker, file) {
 }
 
 /** Drags `handle` to the window position `target`. `beforeDrop` runs while the button is down. */
-export async function dragTo(page, handle, target, beforeDrop) {
+export async function dragHandle(page, handle, target, beforeDrop) {
   await handle.hover();
   const { x, y, width, height } = await handle.boundingBox();
   await page.mouse.down();

@@ -4,15 +4,15 @@ import { getLinkingURL } from 'expo-linking';
 import { install, launchApp, press } from './app';
 
 /** Cold-starts the app on the stored data through the deep link for `path`. */
-export async function launchAt(path, services) {
+export async function launchAtPath(path, services) {
   getLinkingURL.mockReturnValueOnce(`paytide://${path}`);
   await launchApp(services);
 }
 
 /** Installs a scenario and cold-starts the app at `path`. */
-export async function openAt(path, { services, ...options } = {}) {
+export async function openPath(path, { services, ...options } = {}) {
   await install(options);
-  await launchAt(path, services);
+  await launchAtPath(path, services);
 }
 
 /** Selects `localTime` in the iOS picker of the date or time field named `label`. */

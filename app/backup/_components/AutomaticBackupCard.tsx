@@ -17,7 +17,7 @@ export function AutomaticBackupCard({ backupStore }: AutomaticBackupCardProps) {
   const { failureText, lastBackupText } = useBackupStatus();
   const { runAction, isRunning } = useAsyncAction();
 
-  async function backUpNow() {
+  async function runManualBackup() {
     const failure = await runBackup(backupStore);
     if (failure !== 'conflict' && failure !== 'unreadable') return;
     const isConfirmed = await confirm({
@@ -42,7 +42,7 @@ export function AutomaticBackupCard({ backupStore }: AutomaticBackupCardProps) {
         icon="cloud-upload"
         label={t('backup.backUpNow')}
         busy={isRunning}
-        onPress={() => runAction(backUpNow, 'backup.failures.localError')}
+        onPress={() => runAction(runManualBackup, 'backup.failures.localError')}
       />
     </HeroCard>
   );

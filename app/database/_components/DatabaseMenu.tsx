@@ -24,7 +24,7 @@ export function DatabaseMenu({ database, visibleEntries }: DatabaseMenuProps) {
   const requirePremium = usePremiumGate();
   const closeSheet = () => setOpenSheet(undefined);
 
-  async function confirmAndDelete() {
+  async function handleDelete() {
     if (!(await confirmDatabaseDeletion(database))) return;
     goBack();
     await deleteDatabase(database.id);
@@ -47,7 +47,7 @@ export function DatabaseMenu({ database, visibleEntries }: DatabaseMenuProps) {
           runAction(() => exportDatabasePdf(database, visibleEntries), 'problems.exportFailed'),
         ),
     },
-    createDeleteItem(confirmAndDelete),
+    createDeleteItem(handleDelete),
   ];
 
   return (

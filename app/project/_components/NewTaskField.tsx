@@ -31,8 +31,8 @@ export function NewTaskField({ project }: NewTaskFieldProps) {
   }
 
   // Leaving the screen keeps a task that was typed but not submitted.
-  const saveOnUnmount = useEffectEvent(saveDraft);
-  useEffect(() => () => void saveOnUnmount(), []);
+  const saveLatestDraft = useEffectEvent(saveDraft);
+  useEffect(() => () => void saveLatestDraft(), []);
 
   return (
     <QuickAddField

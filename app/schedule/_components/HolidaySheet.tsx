@@ -30,7 +30,7 @@ export function HolidaySheet({ holiday, defaultDay, onSaved, onClose }: HolidayS
     },
   });
 
-  function deleteWithUndo(deleted: Holiday) {
+  function handleDelete(deleted: Holiday) {
     deleteHoliday(id);
     showUndoToast(deleted.name, () => saveHoliday(deleted));
   }
@@ -39,7 +39,7 @@ export function HolidaySheet({ holiday, defaultDay, onSaved, onClose }: HolidayS
     <FormSheet
       form={form}
       title={t(holiday ? 'schedule.dayTypes.holiday' : 'schedule.addHoliday')}
-      onDelete={holiday && (() => deleteWithUndo(holiday))}
+      onDelete={holiday && (() => handleDelete(holiday))}
       onClose={onClose}
     >
       <form.Field name="name">

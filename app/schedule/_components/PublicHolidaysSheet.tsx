@@ -42,7 +42,7 @@ export function PublicHolidaysSheet({ table, year, onClose }: PublicHolidaysShee
   });
   const { regionId, excludedKeys } = useStore(form.store, (state) => state.values);
 
-  async function confirmUnsubscribe() {
+  async function handleDelete() {
     if (await confirmDeletion(t('schedule.unsubscribeTitle'), t('schedule.unsubscribeMessage')))
       unsubscribeFromHolidays();
   }
@@ -51,7 +51,7 @@ export function PublicHolidaysSheet({ table, year, onClose }: PublicHolidaysShee
     <FormSheet
       form={form}
       title={t('schedule.publicHolidays')}
-      onDelete={subscription && confirmUnsubscribe}
+      onDelete={subscription && handleDelete}
       onClose={onClose}
     >
       <form.Field name="regionId">

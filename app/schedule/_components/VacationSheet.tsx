@@ -39,7 +39,7 @@ export function VacationSheet({ vacation, defaultDay, onSaved, onClose }: Vacati
       form.setFieldValue('end', start, { dontUpdateMeta: true });
   }
 
-  function deleteWithUndo(deleted: Vacation) {
+  function handleDelete(deleted: Vacation) {
     deleteVacation(id);
     showUndoToast(deleted.note ?? t('schedule.dayTypes.vacation'), () => saveVacation(deleted));
   }
@@ -48,7 +48,7 @@ export function VacationSheet({ vacation, defaultDay, onSaved, onClose }: Vacati
     <FormSheet
       form={form}
       title={t(vacation ? 'schedule.dayTypes.vacation' : 'schedule.addVacation')}
-      onDelete={vacation && (() => deleteWithUndo(vacation))}
+      onDelete={vacation && (() => handleDelete(vacation))}
       onClose={onClose}
     >
       <form.Field name="start" listeners={{ onChange: ({ value }) => syncEndDate(value) }}>

@@ -26,13 +26,13 @@ export function usePurchase(onUnlocked: () => void) {
   /** `requestEntitlement` resolves to the translation key of a problem, or undefined on success. */
   function unlockPremium(requestEntitlement: (store: Billing) => Promise<string | undefined>) {
     setErrorMessage(undefined);
-    const requestAndGrant = async () => {
+    const acquireEntitlement = async () => {
       const problem = billing ? await requestEntitlement(billing) : 'premium.problems.unreachable';
       if (problem) throw new ProblemError(problem);
       await grantPremium();
       onUnlocked();
     };
-    return runAction(requestAndGrant, 'premium.problems.unreachable', setErrorMessage);
+    return runAction(acquireEntitlement, 'premium.problems.unreachable', setErrorMessage);
   }
 
   const buyPremium = () =>

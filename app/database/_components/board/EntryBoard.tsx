@@ -11,7 +11,7 @@ import { useContentPadding } from '@/components/ui/Screen';
 import { saveEntryValue } from '@/context/entry-actions';
 import {
   findGroupProperty,
-  groupByStatus,
+  groupEntriesByStatus,
   summarizeNumberColumns,
 } from '@/rules/entry-aggregation';
 import type { Database, Entry, PropertyOption } from '@/types/database';
@@ -33,7 +33,7 @@ export function EntryBoard({ database, entries, onOpenProperties }: EntryBoardPr
   const [menuEntry, setMenuEntry] = useState<Entry>();
   const property = findGroupProperty(database);
   const groups = useMemo(
-    () => (property ? groupByStatus(entries, property) : []),
+    () => (property ? groupEntriesByStatus(entries, property) : []),
     [entries, property],
   );
   const numberSummaries = useMemo(

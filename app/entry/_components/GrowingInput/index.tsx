@@ -21,7 +21,7 @@ export function GrowingInput({
   const lastChangeTimeRef = useRef(-Infinity);
 
   useImperativeHandle(ref, () => ({
-    focusAt(offset) {
+    focusAtOffset(offset) {
       selectionRef.current = { start: offset, end: offset };
       inputRef.current?.focus();
       inputRef.current?.setSelection(offset, offset);

@@ -17,7 +17,7 @@ export function GrowingInput({
   const inputRef = useRef<TextInput & HTMLTextAreaElement>(null);
 
   useImperativeHandle(ref, () => ({
-    focusAt(offset) {
+    focusAtOffset(offset) {
       inputRef.current?.focus();
       inputRef.current?.setSelectionRange(offset, offset);
       inputRef.current?.scrollIntoView({ block: 'nearest' });

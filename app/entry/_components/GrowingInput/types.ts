@@ -3,7 +3,7 @@ import type { Ref } from 'react';
 import type { BareInputProps } from '@/components/ui/Input';
 import type { TextSelection } from '@/rules/block-editing';
 
-export type GrowingInputHandle = { focusAt: (offset: number) => void };
+export type GrowingInputHandle = { focusAtOffset: (offset: number) => void };
 
 /** A multiline input that grows with its text. */
 export type GrowingInputProps = Omit<BareInputProps, 'ref' | 'value'> & {

@@ -36,7 +36,7 @@ export function BlockInput({
 
   useEffect(() => {
     if (!caret) return;
-    inputRef.current?.focusAt(caret.offset);
+    inputRef.current?.focusAtOffset(caret.offset);
     editor.clearPendingCaret();
   }, [editor, caret]);
 
@@ -48,7 +48,7 @@ export function BlockInput({
       value={content}
       onChangeText={(text) => editor.changeText(id, text)}
       onReturn={type === 'code' ? undefined : (selection) => editor.splitBlock(id, selection)}
-      onBackspaceAtStart={() => editor.mergeBackward(id)}
+      onBackspaceAtStart={() => editor.mergeBlock(id)}
       onFocus={() => editor.setActiveBlock(id)}
       style={[
         valueEditorStyles.input,

@@ -65,7 +65,7 @@ function OptionSheet({
     return true;
   }
 
-  function submitAndClose() {
+  function submitDraftAndClose() {
     if (submitDraft()) sheet.close();
   }
 
@@ -73,8 +73,8 @@ function OptionSheet({
     <Sheet
       overlay={sheet}
       title={property.name}
-      onDismiss={submitAndClose}
-      footer={<Button label={t('common.done')} onPress={submitAndClose} />}
+      onDismiss={submitDraftAndClose}
+      footer={<Button label={t('common.done')} onPress={submitDraftAndClose} />}
     >
       <OptionChips
         options={property.options}

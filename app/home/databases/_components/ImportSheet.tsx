@@ -37,7 +37,7 @@ export function ImportSheet({
     setPlan({ ...plan, ...changes });
   }
 
-  async function importAndOpen() {
+  async function runImport() {
     const unresolvedColumn = columns.toSpliced(titleIndex, 1).find(needsDateOrder);
     if (unresolvedColumn)
       throw new ProblemError('csv.problems.dateOrder', { name: unresolvedColumn.name });
@@ -52,7 +52,7 @@ export function ImportSheet({
       <Button
         label={t('csv.confirm', { count: rowCount })}
         busy={isRunning}
-        onPress={() => runAction(importAndOpen, 'csv.problems.notSaved', setErrorMessage)}
+        onPress={() => runAction(runImport, 'csv.problems.notSaved', setErrorMessage)}
         testID="import-confirm"
       />
     </>

@@ -54,7 +54,7 @@ const EMPTY_ROUTES = [
   ['/databases', 'databases.create', 'templates.expenses', 'common.save'],
 ];
 
-export const TOURS = [
+export const ROUTE_GROUPS = [
   { name: 'onboarding screens', data: { scenario: null }, routes: ONBOARDING_ROUTES },
   { name: 'empty screens', data: {}, routes: EMPTY_ROUTES },
   { name: 'populated screens', data: { sample: 'typical' }, routes: ROUTES },
