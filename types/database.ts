@@ -15,7 +15,7 @@ export const PROPERTY_TYPES = [
 ] as const;
 export type PropertyType = (typeof PROPERTY_TYPES)[number];
 
-export const VIEW_LAYOUTS = ['table', 'board'] as const;
+const VIEW_LAYOUTS = ['table', 'board'] as const;
 
 /** Identifies the title wherever a property id would identify a column. */
 export const TITLE_COLUMN_ID = 'title';

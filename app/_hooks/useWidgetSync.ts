@@ -34,7 +34,12 @@ export function useWidgetSync(): void {
         ? buildTimeline({ ledger, milestones, isMasked, format }, Date.now())
         : [buildMessageEntry(Date.now(), isReadable ? 'setUp' : 'expired')];
       useWidgetTimeline.setState(entries, true);
-      publishTimeline(entries);
+      try {
+        publishTimeline(entries);
+      } catch (error) {
+        // An uncaught exception in a timer would terminate a release build.
+        console.warn('publishTimeline failed', error);
+      }
     }, 0);
   }, [isActive, isLoading, isReadable, ledger, milestones, isMasked, format, today]);
 }

@@ -151,3 +151,26 @@ test('a long table scrolls to an entry that was just added', async ({ app, page 
   await app.press('Back');
   await expect(page.getByTestId('entry-row').getByText('Umbrella')).toBeInViewport();
 });
+
+test('a large photo is scaled down to 1,600 pixels', async ({ app, page }) => {
+  await openBlankPage(app, page);
+  const dataUrl = await page.evaluate(() =>
+    Object.assign(document.createElement('canvas'), { width: 4000, height: 3000 }).toDataURL(),
+  );
+  await chooseFile(page, () => app.press('Add image'), {
+    name: 'photo.png',
+    mimeType: 'image/png',
+    buffer: Buffer.from(dataUrl.split(',')[1], 'base64'),
+  });
+  await expect.poll(() => getImageWidth(page)).toBe(1600);
+});
+
+test('a corrupt image file is reported', async ({ app, page }) => {
+  await openBlankPage(app, page);
+  await chooseFile(page, () => app.press('Add image'), {
+    name: 'photo.png',
+    mimeType: 'image/png',
+    buffer: Buffer.from('not an image'),
+  });
+  await expect(app.text(/The image could not be added/)).toBeVisible();
+});

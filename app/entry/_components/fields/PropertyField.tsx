@@ -13,9 +13,8 @@ import { showProblem } from '@/context/prompt-store';
 import type { SaveOptions } from '@/context/storage/save-queue';
 import type { EntryReference, Property, PropertyType, PropertyValue } from '@/types/database';
 
-import { DateEditor } from './DateEditor';
 import { NumberEditor } from './NumberEditor';
-import { OptionEditor } from './OptionEditor';
+import { SheetEditor } from './SheetEditor';
 import { TextEditor } from './TextEditor';
 import { UrlEditor } from './UrlEditor';
 import type { ValueEditorProps } from './value-editor';
@@ -40,9 +39,9 @@ function CheckboxEditor({ property, value, onChange }: ValueEditorProps) {
 const EDITORS: Record<PropertyType, FunctionComponent<ValueEditorProps>> = {
   text: TextEditor,
   number: NumberEditor,
-  date: DateEditor,
-  status: OptionEditor,
-  tags: OptionEditor,
+  date: SheetEditor,
+  status: SheetEditor,
+  tags: SheetEditor,
   checkbox: CheckboxEditor,
   url: UrlEditor,
 };

@@ -11,6 +11,8 @@ export type ValueEditorProps = {
   onChange: (value: PropertyValue | undefined, options?: SaveOptions) => void;
 };
 
+export type ValueSheetProps = ValueEditorProps & { onClose: () => void };
+
 const VERTICAL_PADDING = (SIZE.touch - TYPE.body.lineHeight) / 2;
 
 export const valueEditorStyles = StyleSheet.create({

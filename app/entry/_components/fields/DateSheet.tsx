@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
@@ -8,31 +7,11 @@ import { fieldProps, useDraft } from '@/hooks/useDraft';
 import { useToday } from '@/hooks/useToday';
 import { CalendarDateSchema } from '@/types/primitives';
 
-import type { ValueEditorProps } from './value-editor';
-import { ValueButton } from './ValueButton';
+import type { ValueSheetProps } from './value-editor';
 
 const DateFormSchema = v.object({ date: CalendarDateSchema });
 
-export function DateEditor(props: ValueEditorProps) {
-  const [isEditing, setIsEditing] = useState(false);
-  return (
-    <>
-      <ValueButton
-        property={props.property}
-        value={props.value}
-        onPress={() => setIsEditing(true)}
-      />
-      {isEditing && <DateSheet {...props} onClose={() => setIsEditing(false)} />}
-    </>
-  );
-}
-
-function DateSheet({
-  property,
-  value,
-  onChange,
-  onClose,
-}: ValueEditorProps & { onClose: () => void }) {
+export function DateSheet({ property, value, onChange, onClose }: ValueSheetProps) {
   const { t } = useTranslation();
   const today = useToday();
   const form = useDraft({

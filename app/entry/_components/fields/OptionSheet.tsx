@@ -17,30 +17,9 @@ import {
   splitOptionNames,
 } from '@/rules/property-options';
 
-import type { ValueEditorProps } from './value-editor';
-import { ValueButton } from './ValueButton';
+import type { ValueSheetProps } from './value-editor';
 
-export function OptionEditor(props: ValueEditorProps) {
-  const [isEditing, setIsEditing] = useState(false);
-  return (
-    <>
-      <ValueButton
-        property={props.property}
-        value={props.value}
-        onPress={() => setIsEditing(true)}
-      />
-      {isEditing && <OptionSheet {...props} onClose={() => setIsEditing(false)} />}
-    </>
-  );
-}
-
-function OptionSheet({
-  databaseId,
-  property,
-  value,
-  onChange,
-  onClose,
-}: ValueEditorProps & { onClose: () => void }) {
+export function OptionSheet({ databaseId, property, value, onChange, onClose }: ValueSheetProps) {
   const { t } = useTranslation();
   const sheet = useOverlay(onClose);
   const [draft, setDraft] = useState<{ text: string; problem?: string }>({ text: '' });
