@@ -35,7 +35,7 @@ function DatabaseContent({ database }: { database: Database }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const [query, setQuery] = useState('');
-  const { entries, totalCount, filters } = useVisibleEntries(database, query);
+  const { entries, totalCount, filters, appliedQuery } = useVisibleEntries(database, query);
   const { addEntry, addedEntryId } = useEntryCreation(database.id);
   const openProperties = () => navigate('properties', { databaseId: database.id });
 
@@ -103,7 +103,7 @@ function DatabaseContent({ database }: { database: Database }) {
         <EntryTable
           database={database}
           entries={entries}
-          query={query}
+          query={appliedQuery}
           addedEntryId={addedEntryId}
         />
       )}

@@ -3,15 +3,12 @@ import { useDeferredValue, useMemo } from 'react';
 import { getEntriesStore } from '@/context/database-stores';
 import { useFormat } from '@/hooks/useFormat';
 import { useSavedWhileFocused } from '@/hooks/useSavedWhileFocused';
-import {
-  createSearchIndex,
-  filterEntries,
-  getActiveFilters,
-  searchEntries,
-} from '@/rules/entry-filtering';
+import { filterEntries, getActiveFilters, searchEntries } from '@/rules/entry-filtering';
 import { listEntries } from '@/rules/entry-shards';
 import { getActiveSort, sortEntries } from '@/rules/entry-sorting';
 import type { Database } from '@/types/database';
+
+import { useSearchIndex } from './useSearchIndex';
 
 /** Sorts, filters and searches in that order, so that typing a `query` does not sort again. */
 export function useVisibleEntries(database: Database, query: string) {
@@ -25,10 +22,7 @@ export function useVisibleEntries(database: Database, query: string) {
     () => getActiveFilters(properties, view.filters),
     [properties, view.filters],
   );
-  const searchIndex = useMemo(
-    () => createSearchIndex(properties, format.decimalMark()),
-    [properties, format],
-  );
+  const searchIndex = useSearchIndex(properties, allEntries);
   const sorted = useMemo(
     () => sortEntries(allEntries, properties, sort, format.compare),
     [allEntries, properties, sort, format],
@@ -39,5 +33,5 @@ export function useVisibleEntries(database: Database, query: string) {
     [filtered, deferredQuery, searchIndex],
   );
 
-  return { entries, filters, totalCount: allEntries.length };
+  return { entries, filters, appliedQuery: deferredQuery, totalCount: allEntries.length };
 }

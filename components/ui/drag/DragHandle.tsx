@@ -14,7 +14,7 @@ export type DragCallbacks = {
   /** Receives the position of the initial touch. */
   onDragStart: (position: DragPosition) => void;
   onDragMove: (position: DragPosition) => void;
-  /** `isDropped` is false if the system cancelled the gesture or the handle unmounted. */
+  /** `isDropped` is false if the system cancelled the gesture. */
   onDragEnd: (isDropped: boolean) => void;
 };
 
@@ -80,7 +80,8 @@ export function DragHandle({ label, callbacks, onPress, ...props }: DragHandlePr
         .onEnd(session.handleEnd),
     [session],
   );
-  useEffect(() => () => session.handleEnd(undefined, false), [session]);
+  // A virtualized list unmounts a row that is dragged several screens away. It is dropped there.
+  useEffect(() => () => session.handleEnd(undefined, true), [session]);
 
   function handlePress() {
     if (!session.isPressSuppressed()) onPress();

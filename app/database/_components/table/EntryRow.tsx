@@ -28,16 +28,27 @@ export const EntryRow = memo(function EntryRow({
   const format = useFormat();
   const styles = useTableStyles();
 
-  function renderValue({ property, summary }: TableColumn) {
-    const value = entry.values[property.id];
-    if (property.type === 'checkbox') return <CheckboxIcon isChecked={value === true} />;
-    if (hasOptions(property.type)) return <OptionPills property={property} value={value} />;
+  function renderCell({ property, width, summary }: TableColumn) {
+    const { id, type } = property;
+    const value = entry.values[id];
+    if (type === 'checkbox' || hasOptions(type)) {
+      return (
+        <View key={id} style={[styles.cell, { width }]}>
+          {type === 'checkbox' ? (
+            <CheckboxIcon isChecked={value === true} />
+          ) : (
+            <OptionPills property={property} value={value} />
+          )}
+        </View>
+      );
+    }
     return (
       <Text
+        key={id}
         variant="small"
-        color={property.type === 'url' ? 'link' : 'text'}
+        color={type === 'url' ? 'link' : 'text'}
         numberOfLines={1}
-        style={summary && styles.number}
+        style={[styles.textCell, summary && styles.number, { width }]}
       >
         {formatValue(property, value, format, summary?.minDecimals).slice(0, MAX_CELL_LENGTH)}
       </Text>
@@ -55,11 +66,7 @@ export const EntryRow = memo(function EntryRow({
           {formatEntryTitle(entry)}
         </Text>
       </Animated.View>
-      {columns.map((column) => (
-        <View key={column.property.id} style={[styles.cell, { width: column.width }]}>
-          {renderValue(column)}
-        </View>
-      ))}
+      {columns.map(renderCell)}
     </Touchable>
   );
 });

@@ -68,10 +68,6 @@ export const EntryTable = memo(function EntryTable({
   }, [entries, properties, format, windowWidth, scale, rowHeight, pinnedStyle]);
 
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [view.sort, view.filters, query]);
-
-  useEffect(() => {
     if (!addedEntryId || addedEntryId === revealedEntryIdRef.current) return;
     const index = listIds(entries).indexOf(addedEntryId);
     if (index < 0) return;
@@ -93,13 +89,13 @@ export const EntryTable = memo(function EntryTable({
           <TableHeader database={database} tableLayout={tableLayout} />
           <TotalsRow rowCount={entries.length} tableLayout={tableLayout} />
           <FlatList
+            // A new sort, filter or query restarts at the top and renders only the first rows.
+            key={JSON.stringify([view.sort, view.filters, query])}
             ref={listRef}
             data={entries}
             renderItem={({ item }) => (
               <EntryRow databaseId={databaseId} entry={item} tableLayout={tableLayout} />
             )}
-            // Rows are stateless, so index keys let a sort update them instead of remounting them.
-            keyExtractor={(_, index) => String(index)}
             getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
             initialNumToRender={12}
             windowSize={5}

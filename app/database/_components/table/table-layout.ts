@@ -55,6 +55,7 @@ export const useTableStyles = themedStyles((colors) => ({
     borderColor: colors.divider,
   },
   cell: { justifyContent: 'center', paddingHorizontal: SPACE.md },
+  textCell: { alignSelf: 'center', paddingHorizontal: SPACE.md },
   titleCell: {
     zIndex: 1,
     paddingLeft: SPACE.lg,
