@@ -30,15 +30,15 @@ export function useWidgetSync(): void {
     // Deferred, so that the change that triggered it is drawn first. It is never cancelled:
     // enabling blur must reach the widgets even if the app is backgrounded at once.
     setTimeout(() => {
-      const entries = ledger
-        ? buildTimeline({ ledger, milestones, isMasked, format }, Date.now())
-        : [buildMessageEntry(Date.now(), isReadable ? 'setUp' : 'expired')];
-      useWidgetTimeline.setState(entries, true);
       try {
+        const entries = ledger
+          ? buildTimeline({ ledger, milestones, isMasked, format }, Date.now())
+          : [buildMessageEntry(Date.now(), isReadable ? 'setUp' : 'expired')];
+        useWidgetTimeline.setState(entries, true);
         publishTimeline(entries);
       } catch (error) {
         // An uncaught exception in a timer would terminate a release build.
-        console.warn('publishTimeline failed', error);
+        console.warn('Failed to publish the widget timeline', error);
       }
     }, 0);
   }, [isActive, isLoading, isReadable, ledger, milestones, isMasked, format, today]);
