@@ -45,16 +45,17 @@ it('shows a failed save until it has been retried', async () => {
   expect(figure('live-today')).toBe('Hidden');
 });
 
-it('offers a way back from a screen that throws', async () => {
-  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const broken = jest.spyOn(rules, 'liveFigures').mockImplementation(() => {
-    throw new Error('Broken');
+it('recovers from a render error on retry', async () => {
+  const consoleSpies = ['error', 'warn'].map((method) =>
+    jest.spyOn(console, method).mockImplementation(() => {}),
+  );
+  const figuresSpy = jest.spyOn(rules, 'liveFigures').mockImplementation(() => {
+    throw new Error('Simulated liveFigures failure');
   });
   await openApp();
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 
-  broken.mockRestore();
-  logged.mockRestore();
+  for (const spy of [figuresSpy, ...consoleSpies]) spy.mockRestore();
   await press('Try again');
   expect(figure('live-hourly')).toBe('$28.74');
 });
