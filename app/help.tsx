@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { useLocale } from '@/context/locale-store';
-import { useOnDemand } from '@/hooks/useOnDemand';
+import { useLazyModule } from '@/hooks/useLazyModule';
 import { getHelpLoader, listHelpEntries } from '@/i18n/help';
 
 import { SearchResults } from './help/_components/SearchResults';
@@ -13,7 +13,7 @@ import { TopicList } from './help/_components/TopicList';
 export function HelpScreen() {
   const { t } = useTranslation();
   const { language, format } = useLocale();
-  const catalog = useOnDemand(getHelpLoader(language))?.default;
+  const catalog = useLazyModule(getHelpLoader(language))?.default;
   const entries = useMemo(() => catalog && listHelpEntries(catalog, format), [catalog, format]);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());

@@ -1,4 +1,4 @@
-import { useOnDemand } from '@/hooks/useOnDemand';
+import { useLazyModule } from '@/hooks/useLazyModule';
 
 const loadComponents = () => import('./lazy-components');
 
@@ -6,6 +6,6 @@ type LazyComponentProps = { name: keyof Awaited<ReturnType<typeof loadComponents
 
 /** Renders the export `name` of the lazy module, or nothing until that module has loaded. */
 export function LazyComponent({ name }: LazyComponentProps) {
-  const Component = useOnDemand(loadComponents)?.[name];
+  const Component = useLazyModule(loadComponents)?.[name];
   return Component ? <Component /> : null;
 }

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS } from '@/constants/theme';
-import { useOnDemand } from '@/hooks/useOnDemand';
+import { useLazyModule } from '@/hooks/useLazyModule';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { loadTools } from '../load-tools';
@@ -30,7 +30,7 @@ export function PanelHandle() {
 }
 
 function OpenPanel({ onClose }: { onClose: () => void }) {
-  const tools = useOnDemand(loadTools);
+  const tools = useLazyModule(loadTools);
   return tools ? <tools.PanelSheet onClose={onClose} /> : null;
 }
 
