@@ -1,6 +1,7 @@
 import { sum } from '@/rules/numbers';
 import { parseDate } from '@/rules/parse-date';
 import { parseNumber } from '@/rules/parse-number';
+import type { DecimalMark } from '@/rules/typed-number';
 
 import { findUnit, normalizeNumberText } from './detect-numbers';
 
@@ -43,17 +44,27 @@ function countPreambleRows(rows: readonly string[][]): number {
   return header && !hasDataCell(header) ? headerIndex : 0;
 }
 
-const parseAmount = (cell = '') =>
-  parseNumber(normalizeNumberText(cell, findUnit([cell])), '.').value ?? 0;
+function isColumnTotaled(
+  rows: readonly string[][],
+  columnIndex: number,
+  decimalMark: DecimalMark,
+): boolean {
+  const amounts = rows.map((row) => {
+    const cell = row[columnIndex] ?? '';
+    return parseNumber(normalizeNumberText(cell, findUnit([cell])), decimalMark).value ?? 0;
+  });
+  const columnTotal = sum(amounts.slice(0, -1));
+  return columnTotal !== 0 && Math.abs((amounts.at(-1) ?? 0) - columnTotal) < 0.005;
+}
 
 /** Importing a spreadsheet's own total as an entry would double the table's total. */
 function endsWithTotalRow(rows: readonly string[][]): boolean {
   const lastRow = rows.at(-1) ?? [];
   if (!TOTAL_LABEL.test(lastRow.find(isFilledCell) ?? '')) return false;
-  return lastRow.some((cell, index) => {
-    const columnTotal = sum(rows.slice(0, -1).map((row) => parseAmount(row[index])));
-    return columnTotal !== 0 && Math.abs(parseAmount(cell) - columnTotal) < 0.005;
-  });
+  // The file's decimal mark is not known yet, so the sum may hold under either.
+  return lastRow.some(
+    (_, index) => isColumnTotaled(rows, index, '.') || isColumnTotaled(rows, index, ','),
+  );
 }
 
 export function classifyRows(rows: readonly string[][]) {

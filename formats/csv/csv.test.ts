@@ -106,6 +106,13 @@ it('keeps a last row named Total that is not the sum', async () => {
   expect((await importText(`${CLEAN}Total,60,,`)).rows).toHaveLength(3);
 });
 
+it('skips a total row whose thousands are grouped with a point', async () => {
+  expect((await importText('Name;Betrag\nMiete;1.250\nTee;3\nSumme;1.253')).rows).toEqual([
+    ['Miete', 1250],
+    ['Tee', 3],
+  ]);
+});
+
 it('reports the lines that it skipped', () => {
   expect(detectPlan(`Expenses\n${CLEAN}Total,1247.5,,`).skippedLines).toEqual([
     'Expenses',
