@@ -3,8 +3,8 @@ import {
   appendEntries,
   insertEntry,
   locateEntry,
-  mapEntries,
   removeEntry,
+  replaceEntry,
 } from '@/rules/entry-shards';
 import { setEntryValue } from '@/rules/property-values';
 import type { Entry, EntryReference, PropertyValue } from '@/types/database';
@@ -26,13 +26,12 @@ function updateEntry(
   transform: (entry: Entry) => Entry,
   options?: SaveOptions,
 ): void {
-  getEntriesStore(databaseId).update(
-    (shards) =>
-      mapEntries(shards, (entry) =>
-        entry.id === entryId ? { ...transform(entry), updatedAt: Date.now() } : entry,
-      ),
-    options,
-  );
+  getEntriesStore(databaseId).update((shards) => {
+    const location = locateEntry(shards, entryId);
+    if (!location) return shards;
+    const entry = { ...transform(location.entry), updatedAt: Date.now() };
+    return replaceEntry(shards, { ...location, entry });
+  }, options);
 }
 
 export function saveEntryTitle(reference: EntryReference, title: string): void {

@@ -46,6 +46,13 @@ export function insertEntry(
   return { ...shards, [shardKey]: (shards[shardKey] ?? []).toSpliced(index, 0, entry) };
 }
 
+export function replaceEntry(
+  shards: EntryShards,
+  { shardKey, index, entry }: EntryLocation,
+): EntryShards {
+  return setRecordValue(shards, shardKey, shards[shardKey]?.with(index, entry));
+}
+
 export function removeEntry(shards: EntryShards, { shardKey, index }: EntryLocation): EntryShards {
   const shard = shards[shardKey]?.toSpliced(index, 1);
   return setRecordValue(shards, shardKey, shard?.length ? shard : undefined);
