@@ -14,8 +14,8 @@ import { createFileName, truncateText } from '@/rules/text';
 import { PAGE_KIND } from '@/types/block';
 import type { Database, Entry } from '@/types/database';
 
-import { createDatabase } from './database-actions';
-import { databasesStore, getEntriesStore, getPageName } from './database-stores';
+import { createDatabase, isDatabaseLimitReached } from './database-actions';
+import { getEntriesStore, getPageName } from './database-stores';
 import { DEFAULT_DATABASE_ICON } from './database-templates';
 import { addEntries, buildEntry } from './entry-actions';
 import { useLocale } from './locale-store';
@@ -28,8 +28,7 @@ const SAVE_BATCH_SIZE = 500;
 
 /** Resolves to undefined if the user cancels the file picker. */
 export async function pickCsvFile(): Promise<CsvImport | undefined> {
-  if (Object.keys(databasesStore.getState().data).length >= LIMITS.databases)
-    throw new ProblemError('databases.problems.tooManyDatabases');
+  if (isDatabaseLimitReached()) throw new ProblemError('databases.problems.tooManyDatabases');
   const file = await pickFile();
   if (!file) return undefined;
   assertCsvSize(file.byteCount);

@@ -1,3 +1,4 @@
+import { LIMITS } from '@/constants/limits';
 import { newId } from '@/device/ids';
 import { moveItem, setRecordValue, updateRecordValue } from '@/rules/lists';
 import type { Database, DatabaseView } from '@/types/database';
@@ -10,6 +11,8 @@ import { flushSaves } from './storage/save-queue';
 export type NewDatabase = Pick<Database, 'name' | 'icon' | 'properties'>;
 
 const listDatabases = () => selectDatabaseList(databasesStore.getState().data);
+
+export const isDatabaseLimitReached = () => listDatabases().length >= LIMITS.databases;
 
 export function createDatabase(fields: NewDatabase, id = newId()): string {
   const order = (listDatabases().at(-1)?.order ?? -1) + 1;

@@ -14,7 +14,7 @@ export function useBackupStatus() {
   useLoadStatus([backupStatusStore]);
   const { lastBackupAt, failure } = useSaved(backupStatusStore);
   return {
-    failureText: failure && t(`backup.failures.${failure}`),
+    failureText: failure && `${t('backup.failed')} ${t(`backup.failures.${failure}`)}`,
     lastBackupText: lastBackupAt
       ? t('backup.lastBackup', { date: formatInstant(lastBackupAt, format) })
       : t('backup.noBackupYet'),

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 
 import type { Day, Time } from '@/types/primitives';
 
-import { MS_PER_DAY, partsOf, toDay } from './days';
+import { daysBetween, MS_PER_DAY, partsOf, toDay } from './days';
 
 export const SECONDS_PER_DAY = 86_400;
 export const MINUTES_PER_DAY = 1440;
@@ -71,4 +71,9 @@ export function sleepFor(seconds: number, now: number): number {
 export function toInstant({ day, second }: Moment): number {
   const { year, month, date } = partsOf(day);
   return new Date(year, month - 1, date, 0, 0, second).getTime();
+}
+
+/** Returns the wall-clock seconds from `start` to `end`. */
+export function getSecondsBetween(start: Moment, end: Moment): number {
+  return daysBetween(start.day, end.day) * SECONDS_PER_DAY + end.second - start.second;
 }

@@ -1,7 +1,7 @@
 import type { Day } from '@/types/primitives';
 
-import { MINUTES_PER_DAY, type Moment, SECONDS_PER_DAY } from './clock';
-import { addDays, daysBetween, partsOf, toDayNumber } from './days';
+import { getSecondsBetween, MINUTES_PER_DAY, type Moment } from './clock';
+import { addDays, partsOf, toDayNumber } from './days';
 import { type Fraction, plus, times, ZERO } from './fraction';
 import { sum } from './numbers';
 import { secondsOnTheClock, type ShiftSpan } from './shifts';
@@ -52,7 +52,7 @@ export function createLedger(plan: PayPlan): Ledger {
   function secondsWorked(date: Day, now: Moment): number {
     if (date < plan.trackingStart || date > now.day) return 0;
     const { shift, minutes } = day(date);
-    const second = daysBetween(date, now.day) * SECONDS_PER_DAY + now.second;
+    const second = getSecondsBetween({ day: date, second: 0 }, now);
     if (!shift || second >= endMinute(date) * 60) return minutes * 60;
     return Math.min(minutes * 60, secondsOnTheClock(shift, second));
   }

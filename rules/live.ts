@@ -6,6 +6,7 @@ import { plus, round, times } from './fraction';
 import type { Ledger } from './ledger';
 import { shareOf } from './numbers';
 import { payPeriodOn } from './payday';
+import { getHourlyMinor } from './salary';
 import { shownDay, type WorkStatus, workStatus } from './work-status';
 
 /** Fine amounts carry two digits beyond the minor unit, so that they move every second. */
@@ -76,7 +77,7 @@ export function liveFigures(ledger: Ledger, now: Moment): LiveFigures {
     year,
     yearForecast: base.yearForecast,
     yearProgress: shareOf(year, base.yearForecast),
-    hourly: round(times(rate, 3600)),
+    hourly: getHourlyMinor(rate),
     perSecondFine: round(times(rate, FINE)),
   };
 }

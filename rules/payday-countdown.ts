@@ -1,7 +1,7 @@
 import type { Day } from '@/types/primitives';
 import type { PayRule } from '@/types/profile';
 
-import { MINUTES_PER_DAY, type Moment, SECONDS_PER_DAY } from './clock';
+import { getSecondsBetween, MINUTES_PER_DAY, type Moment, SECONDS_PER_DAY } from './clock';
 import { addDays, daysBetween } from './days';
 import { fraction, round } from './fraction';
 import { inForceOn } from './history';
@@ -22,7 +22,7 @@ const PAYDAYS_PER_YEAR: Record<PayRule['kind'], number> = {
 export function getPaydayCountdown(plan: PayPlan, now: Moment) {
   const { last, next } = payPeriodOn(plan, now.day);
   const periodSeconds = daysBetween(last.day, next.day) * SECONDS_PER_DAY;
-  const remainingSeconds = daysBetween(now.day, next.day) * SECONDS_PER_DAY - now.second;
+  const remainingSeconds = getSecondsBetween(now, { day: next.day, second: 0 });
   const remainingMinutes = Math.ceil(remainingSeconds / 60);
   return {
     last,

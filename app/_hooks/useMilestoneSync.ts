@@ -10,8 +10,7 @@ import {
 import { useTicker } from '@/hooks/useClock';
 import { useLedgerIfAny } from '@/hooks/useLedger';
 import { subscribeToAll, useLoadStatus } from '@/hooks/useLoadStatus';
-import { type Moment, SECONDS_PER_DAY } from '@/rules/clock';
-import { daysBetween } from '@/rules/days';
+import { getSecondsBetween, type Moment } from '@/rules/clock';
 
 /** Records each milestone when it is crossed. The timer sleeps until the forecast crossing. */
 export function useMilestoneSync(): void {
@@ -22,8 +21,7 @@ export function useMilestoneSync(): void {
   const handleTick = useCallback(
     (now: Moment) => {
       const moment = ledger && recordReachedMilestones(ledger)?.crossing?.moment;
-      if (!moment) return Infinity;
-      return daysBetween(now.day, moment.day) * SECONDS_PER_DAY + moment.second - now.second;
+      return moment ? getSecondsBetween(now, moment) : Infinity;
     },
     [ledger],
   );

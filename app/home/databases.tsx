@@ -15,9 +15,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { layout } from '@/components/ui/layout';
 import { createDeleteItem } from '@/components/ui/menu-items';
 import { Screen, useContentPadding } from '@/components/ui/Screen';
-import { LIMITS } from '@/constants/limits';
 import { type CsvImport, pickCsvFile } from '@/context/csv-actions';
-import { deleteDatabase, moveDatabase, type NewDatabase } from '@/context/database-actions';
+import {
+  deleteDatabase,
+  isDatabaseLimitReached,
+  moveDatabase,
+  type NewDatabase,
+} from '@/context/database-actions';
 import { databasesStore, selectDatabaseList } from '@/context/database-stores';
 import { showProblem } from '@/context/prompt-store';
 import { useSaved } from '@/context/storage/saved-store';
@@ -43,7 +47,7 @@ export function DatabasesScreen() {
   }
 
   function addDatabase() {
-    if (databases.length >= LIMITS.databases) showProblem('databases.problems.tooManyDatabases');
+    if (isDatabaseLimitReached()) showProblem('databases.problems.tooManyDatabases');
     else setIsChoosingTemplate(true);
   }
 

@@ -1,21 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
+import { LanguageRow } from '@/components/LanguageRow';
 import { Showcase } from '@/components/Showcase';
 import { Button } from '@/components/ui/Button';
 import { Group } from '@/components/ui/Group';
-import { SelectRow } from '@/components/ui/SelectRow';
 import { Text } from '@/components/ui/Text';
-import { LANGUAGE_CHOICES } from '@/constants/languages';
 import { openRestore } from '@/context/backup-status-store';
-import { useLocale } from '@/context/locale-store';
-import { changeSettings, settingsStore } from '@/context/settings-store';
+import { settingsStore } from '@/context/settings-store';
 import { useLoadStatus } from '@/hooks/useLoadStatus';
 
 type WelcomeScreenProps = { onStart: () => void };
 
 export function WelcomeScreen({ onStart }: WelcomeScreenProps) {
   const { t } = useTranslation();
-  const shownLanguage = useLocale((locale) => locale.language);
   const canSaveLanguage = useLoadStatus([settingsStore]) === 'ready';
   return (
     <Showcase title={t('common.appName')} tagline={t('onboarding.tagline')}>
@@ -27,13 +24,7 @@ export function WelcomeScreen({ onStart }: WelcomeScreenProps) {
       </Text>
       {canSaveLanguage && (
         <Group>
-          <SelectRow
-            icon="translate"
-            title={t('settings.language')}
-            choices={LANGUAGE_CHOICES}
-            value={shownLanguage}
-            onChange={(language) => changeSettings({ language })}
-          />
+          <LanguageRow />
         </Group>
       )}
       <Button label={t('onboarding.getStarted')} onPress={onStart} />

@@ -37,7 +37,7 @@ export function AutomaticBackupCard({ backupStore }: AutomaticBackupCardProps) {
       <Text variant="small" color="muted" centered>
         {t('backup.automaticDetail')}
       </Text>
-      {failureText && <Banner tone="warning" message={`${t('backup.failed')} ${failureText}`} />}
+      {failureText && <Banner tone="warning" message={failureText} />}
       <Button
         icon="cloud-upload"
         label={t('backup.backUpNow')}

@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { addSalary, correctSalary, removeSalary } from '@/context/profile-store';
-import { confirm } from '@/context/prompt-store';
+import { confirmDeletion } from '@/context/prompt-store';
 import { fieldProps, useDraft } from '@/hooks/useDraft';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsHidden } from '@/hooks/useIsHidden';
@@ -45,15 +45,8 @@ export function SalarySheet({ corrected, onClose }: SalarySheetProps) {
     onSave: ({ salary }) => (corrected ? correctSalary(corrected.from, salary) : addSalary(salary)),
   });
 
-  async function remove({ from }: Salary) {
-    if (
-      await confirm({
-        title: t('salary.removeTitle'),
-        message: t('salary.removeMessage'),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      })
-    )
+  async function handleDelete({ from }: Salary) {
+    if (await confirmDeletion(t('salary.removeTitle'), t('salary.removeMessage')))
       removeSalary(from);
   }
 
@@ -61,7 +54,7 @@ export function SalarySheet({ corrected, onClose }: SalarySheetProps) {
     <FormSheet
       form={form}
       title={t(corrected ? 'salary.correction' : 'salary.raise')}
-      onDelete={corrected && changes.length > 0 ? () => remove(corrected) : undefined}
+      onDelete={corrected && changes.length > 0 ? () => handleDelete(corrected) : undefined}
       onClose={onClose}
     >
       <SalaryFields form={form} />

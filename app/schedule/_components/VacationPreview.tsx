@@ -9,9 +9,9 @@ import { useFormat } from '@/hooks/useFormat';
 import { useLedger } from '@/hooks/useLedger';
 import { listDays } from '@/rules/days';
 import { countWorkdays } from '@/rules/days-off';
-import { round, times } from '@/rules/fraction';
 import { createLedger } from '@/rules/ledger';
 import { upsert } from '@/rules/lists';
+import { getHourlyMinor } from '@/rules/salary';
 import type { Vacation } from '@/types/calendar';
 
 type VacationPreviewProps = { vacation: Vacation };
@@ -37,7 +37,7 @@ export function VacationPreview({ vacation }: VacationPreviewProps) {
             label: t('schedule.newRate'),
             value: (
               <Amount
-                minor={round(times(rate, 3600))}
+                minor={getHourlyMinor(rate)}
                 color="positive"
                 centered
                 testID="vacation-rate"

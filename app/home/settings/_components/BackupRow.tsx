@@ -11,7 +11,7 @@ export function BackupRow() {
   const { backupStore } = useServices();
   const { failureText, lastBackupText } = useBackupStatus();
   const hasFailed = backupStore !== undefined && failureText !== undefined;
-  const statusText = hasFailed ? `${t('backup.failed')} ${failureText}` : lastBackupText;
+  const statusText = failureText ?? lastBackupText;
   return (
     <ListRow
       icon={hasFailed ? 'cloud-off' : 'backup'}

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { LanguageRow } from '@/components/LanguageRow';
 import { Group } from '@/components/ui/Group';
 import { SelectRow } from '@/components/ui/SelectRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { LANGUAGE_CHOICES } from '@/constants/languages';
 import { setBlurDefault } from '@/context/blur-store';
-import { useLocale } from '@/context/locale-store';
 import { changeSettings, settingsStore } from '@/context/settings-store';
 import { useSaved } from '@/context/storage/saved-store';
 import { THEME_CHOICES } from '@/types/settings';
@@ -13,7 +12,6 @@ import { THEME_CHOICES } from '@/types/settings';
 export function PreferencesGroup() {
   const { t } = useTranslation();
   const settings = useSaved(settingsStore);
-  const shownLanguage = useLocale((locale) => locale.language);
   return (
     <Group title={t('settings.appGroup')}>
       <SelectRow
@@ -23,13 +21,7 @@ export function PreferencesGroup() {
         value={settings.theme}
         onChange={(theme) => changeSettings({ theme })}
       />
-      <SelectRow
-        icon="translate"
-        title={t('settings.language')}
-        choices={LANGUAGE_CHOICES}
-        value={shownLanguage}
-        onChange={(language) => changeSettings({ language })}
-      />
+      <LanguageRow />
       <SwitchRow
         icon="visibility-off"
         title={t('settings.blurDefault')}
